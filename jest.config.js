@@ -1,0 +1,65 @@
+// Tests run on both sides of UTC, where a calendar date mistaken for an instant shifts by a day.
+const WEST_OF_UTC = 'America/Los_Angeles';
+const EAST_OF_UTC = 'Pacific/Auckland';
+
+const NATIVE_ADAPTER_TESTS = '<rootDir>/src/platform/native/';
+
+/** Name prefixes of the packages that publish JSX, Flow or ES modules. */
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'nativewind',
+];
+
+const baseProject = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@tests/(.*)$': '<rootDir>/tests/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
+};
+
+/** Runs the rendered app (`*.test.tsx`) and the native adapters under a phone's preset. */
+function createPhoneProject(platform, timeZone) {
+  return {
+    ...baseProject,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['<rootDir>/**/*.test.tsx', `${NATIVE_ADAPTER_TESTS}**/*.test.ts`],
+    testEnvironmentOptions: { timeZone, customExportConditions: ['require', 'react-native'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/restrictIntlToHermes.ts',
+      '<rootDir>/tests/support/mockNativeLibraries.ts',
+    ],
+  };
+}
+
+/** Runs rules, storage and services (`*.test.ts`), which need no renderer. */
+function createLogicProject(displayName, timeZone) {
+  return {
+    ...baseProject,
+    displayName,
+    testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.ts'],
+    testPathIgnorePatterns: [NATIVE_ADAPTER_TESTS],
+    testEnvironmentOptions: { timeZone },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/restrictIntlToHermes.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('ios', WEST_OF_UTC),
+    createPhoneProject('android', EAST_OF_UTC),
+    createLogicProject('logic-west', WEST_OF_UTC),
+    createLogicProject('logic-east', EAST_OF_UTC),
+    { ...baseProject, displayName: 'server', testMatch: ['<rootDir>/server/**/*.test.ts'] },
+  ],
+};
