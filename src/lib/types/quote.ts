@@ -1,0 +1,39 @@
+import type { Instant } from './common';
+
+export const QUOTE_KINDS = [
+  'direct_cremation',
+  'cremation_with_service',
+  'immediate_burial',
+  'burial_with_service',
+] as const;
+
+export const QUOTE_ITEM_STATUSES = ['priced', 'included', 'not_asked'] as const;
+
+export type QuoteKind = (typeof QUOTE_KINDS)[number];
+export type QuoteItemStatus = (typeof QUOTE_ITEM_STATUSES)[number];
+
+export type Quote = {
+  id: string;
+  planId: string;
+  vendorId: string;
+  kind: QuoteKind;
+  packagePriceMinorUnits: number | null;
+  /** True when the vendor said that a casket must be bought. */
+  requiresCasket: boolean;
+  notes: string | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+};
+
+export type QuoteItem = {
+  id: string;
+  planId: string;
+  quoteId: string;
+  /** The key of a price list item, or null for a custom line. */
+  itemKey: string | null;
+  customLabel: string | null;
+  status: QuoteItemStatus;
+  /** Set only when `status` is `priced`. */
+  amountMinorUnits: number | null;
+  position: number;
+};
