@@ -1,0 +1,34 @@
+import { asc, eq, inArray } from 'drizzle-orm';
+
+import type { Task } from '@/lib/types/task';
+import type { Database } from '@/platform/PlatformAdapters';
+
+import { tasks } from './schema';
+import type { WriteContext } from './WriteContext';
+
+/** Returns the tasks of `planId` in ascending `position`. */
+export function listTasks(database: Database, planId: string): Task[] {
+  return database
+    .select()
+    .from(tasks)
+    .where(eq(tasks.planId, planId))
+    .orderBy(asc(tasks.position))
+    .all();
+}
+
+export function insertTasks(database: Database, newTasks: Task[]): void {
+  if (newTasks.length > 0) database.insert(tasks).values(newTasks).run();
+}
+
+export function updateTask(context: WriteContext, taskId: string, changes: Partial<Task>): void {
+  context.database
+    .update(tasks)
+    .set({ ...changes, updatedAt: context.now })
+    .where(eq(tasks.id, taskId))
+    .run();
+}
+
+/** Deletes the rows only. Tailoring may add a template task among them again. */
+export function deleteTaskRows(database: Database, taskIds: string[]): void {
+  database.delete(tasks).where(inArray(tasks.id, taskIds)).run();
+}
