@@ -6,8 +6,8 @@ import { createFakeLinking } from '@dev/fakes/createFakeLinking';
 import { createFakeNetworkMonitor } from '@dev/fakes/createFakeNetworkMonitor';
 import { createFakePickers } from '@dev/fakes/createFakePickers';
 import { createFakeSharing } from '@dev/fakes/createFakeSharing';
-import { createFetchTransport } from '@dev/fakes/createFetchTransport';
 import { createInMemoryFileStore } from '@dev/fakes/createInMemoryFileStore';
+import { createNodeHttpTransport } from '@dev/fakes/createNodeHttpTransport';
 import { openSqlJs } from '@dev/fakes/openSqlJs';
 import { drizzle } from 'drizzle-orm/sql-js';
 
@@ -54,7 +54,7 @@ export async function createTestPlatform({ shareApiUrl = null, databaseBytes, ..
     },
     dialogs: createFakeDialogs(),
     network,
-    http: createFetchTransport(files, network),
+    http: createNodeHttpTransport(files, network),
     // Host components: a test finds them by type and fires their events.
     DatePicker: 'DatePicker',
     PdfViewer: 'PdfViewer',
