@@ -1,12 +1,50 @@
 import { listAllTemplates } from '@/lib/tailoring/templateRules';
 import type { TaskLibrary, TaskTemplate } from '@/lib/types/taskTemplate';
 
+import { BENEFIT_TASKS } from './admin/benefits';
+import { ESTATE_TASKS } from './admin/estate';
+import { HOUSEHOLD_TASKS } from './admin/household';
+import { REMEMBRANCE_TASKS } from './admin/remembrance';
+import { WORK_TASKS } from './admin/work';
+import { DISPOSITION_TASKS } from './arrangements/disposition';
+import { FUNERAL_HOME_TASKS } from './arrangements/funeralHome';
+import { EARLY_NOTICE_TASKS } from './arrangements/notices';
+import { PAPERWORK_TASKS } from './arrangements/paperwork';
+import { TRADITION_TASKS } from './arrangements/traditions';
+import { VETERAN_ARRANGEMENT_TASKS } from './arrangements/veterans';
+import { OFFICIANT_TASKS } from './ceremony/officiant';
+import { SERVICE_TASKS } from './ceremony/service';
 import { FIRST_HOURS_TASKS } from './immediate/firstHours';
 import { PEOPLE_AND_HOME_TASKS } from './immediate/peopleAndHome';
+import { AFFAIRS_PLANNING_TASKS } from './planningAhead/affairs';
+import { ARRANGEMENT_PLANNING_TASKS } from './planningAhead/arrangements';
+import { CEREMONY_PLANNING_TASKS } from './planningAhead/ceremony';
+import { FIRST_DAY_PLANNING_TASKS } from './planningAhead/firstDay';
 
 export const TASK_LIBRARY: TaskLibrary = {
-  afterDeath: [...FIRST_HOURS_TASKS, ...PEOPLE_AND_HOME_TASKS],
-  planningAhead: [],
+  afterDeath: [
+    ...FIRST_HOURS_TASKS,
+    ...PEOPLE_AND_HOME_TASKS,
+    ...TRADITION_TASKS,
+    ...FUNERAL_HOME_TASKS,
+    ...VETERAN_ARRANGEMENT_TASKS,
+    ...DISPOSITION_TASKS,
+    ...PAPERWORK_TASKS,
+    ...EARLY_NOTICE_TASKS,
+    ...OFFICIANT_TASKS,
+    ...SERVICE_TASKS,
+    ...BENEFIT_TASKS,
+    ...WORK_TASKS,
+    ...ESTATE_TASKS,
+    ...HOUSEHOLD_TASKS,
+    ...REMEMBRANCE_TASKS,
+  ],
+  planningAhead: [
+    ...FIRST_DAY_PLANNING_TASKS,
+    ...ARRANGEMENT_PLANNING_TASKS,
+    ...CEREMONY_PLANNING_TASKS,
+    ...AFFAIRS_PLANNING_TASKS,
+  ],
 };
 
 const TEMPLATES_BY_KEY = new Map<string | null, TaskTemplate>(

@@ -1,0 +1,143 @@
+import type { TaskTemplate } from '@/lib/types/taskTemplate';
+
+export const ESTATE_TASKS: TaskTemplate[] = [
+  {
+    key: 'find-will',
+    title: 'Find the will, if there is one',
+    phase: 'admin',
+    why: 'A will says who receives what, and names an executor, the person who settles their affairs.',
+    how: 'Look for the signed original at home or with their lawyer. Then ask the county court when it must be handed in, since some states allow very little time.',
+    haveReady: ["Their lawyer's name, if they had one"],
+    unless: { will: ['yes', 'no', 'unknown'] },
+    actions: [
+      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
+    ],
+  },
+  {
+    key: 'search-for-will',
+    title: 'Search for a will',
+    phase: 'admin',
+    why: 'Who settles their affairs, and who inherits, depends on whether there is one.',
+    how: 'Look in their files and any safe. Ask their lawyer, their bank and the county court. If you find one, ask the court right away when it must be handed in. If not, state law decides who inherits.',
+    haveReady: ['The names of their lawyer, accountant and bank'],
+    when: { will: ['unknown'] },
+    actions: [
+      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
+    ],
+  },
+  {
+    key: 'contact-executor',
+    title: 'Contact the executor named in the will',
+    phase: 'admin',
+    why: 'The executor is the person chosen to gather what they owned, pay what they owed and pass on the rest.',
+    how: 'Tell them where the original is, and share the funeral costs with them. If it is you, start keeping a record of every payment. A power of attorney ends at death and can no longer be used.',
+    haveReady: ['A copy of the will'],
+    when: { will: ['yes'] },
+    actions: [{ type: 'section', label: 'Open documents', section: 'Documents' }],
+  },
+  {
+    key: 'file-will',
+    title: 'Take the original will to the court',
+    phase: 'admin',
+    why: 'Whoever holds the original may have to hand it in soon. The deadline varies by state, and in some it is a matter of days.',
+    how: 'Call the court that handles wills in the county where they lived. Make copies first, without removing staples or writing on the original.',
+    haveReady: ['The signed original', 'A certified death certificate'],
+    phoneScript:
+      'I have the original will of [name], who lived in this county and died on [date]. When and how do I file it? Is there a fee?',
+    when: { will: ['yes'] },
+    actions: [
+      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
+    ],
+  },
+  {
+    key: 'choose-administrator',
+    title: 'Agree on who will settle their affairs',
+    phase: 'admin',
+    why: 'With no will, state law decides who inherits. A court can appoint someone, called an administrator, to handle what they left.',
+    how: 'Talk with the closest relatives about who should ask to be appointed. The county court or a legal aid office can explain the forms. A power of attorney ends at death and can no longer be used.',
+    haveReady: ['The names and addresses of the closest relatives'],
+    when: { will: ['no'] },
+    actions: [
+      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
+    ],
+  },
+  {
+    key: 'ask-about-probate',
+    title: 'Find out whether probate is needed',
+    phase: 'admin',
+    why: 'Probate is the court process for settling an estate, meaning what a person owned and owed. Each state has a simpler route for small estates.',
+    how: 'List what they owned, and note anything shared or with a named beneficiary, which usually passes without the court. Then call the court in the county where they lived, or a lawyer.',
+    haveReady: ['A list of what they owned and owed', 'The will, if there is one'],
+    phoneScript:
+      '[Name] lived in this county and left about [amount] in their own name. Is there a small estate process we could use? Where can I get the forms?',
+    actions: [
+      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
+    ],
+  },
+  {
+    key: 'notify-banks',
+    title: 'Tell their banks and card companies',
+    phase: 'admin',
+    why: 'This protects the accounts, and starts passing the money to the right people.',
+    how: 'First note which bills are paid automatically, since those payments may stop. Do not use cards or accounts that were in their name alone, even if you had power of attorney.',
+    haveReady: ['Recent statements', 'A certified death certificate', 'Your photo ID'],
+    phoneScript:
+      'Your customer [name] died on [date], and I am their [relationship]. What do you need from me? What will happen to automatic payments?',
+    actions: [{ type: 'article', label: 'Read about whom to notify', articleId: 'whom-to-notify' }],
+  },
+  {
+    key: 'update-joint-accounts',
+    title: 'Update what they shared with their spouse',
+    phase: 'admin',
+    why: "Shared accounts, titles and insurance need to move to the spouse's name. The spouse's own will may need a change too.",
+    how: "Ask the bank before closing a joint account, as checks may still arrive in both names. When there is time, review who is named on the spouse's own policies and health care papers.",
+    haveReady: ['The marriage certificate', 'A certified death certificate'],
+    when: { spouse: ['yes'] },
+    actions: [],
+  },
+  {
+    key: 'list-debts',
+    title: 'List their debts before paying any',
+    phase: 'admin',
+    why: 'Debts are paid from what the person left. Relatives usually do not owe them, though a co-signer, a joint account holder or, in some states, a spouse may.',
+    how: 'Collect the bills for whoever is settling their affairs. Ask any collector for the details in writing, and do not agree on the phone to pay from your own money.',
+    haveReady: ['Recent bills and loan statements'],
+    phoneScript:
+      '[Name] has died. Please send the details of this debt in writing. I am not agreeing to pay it myself.',
+    actions: [{ type: 'article', label: 'Read about debts', articleId: 'debts' }],
+  },
+  {
+    key: 'notify-credit-bureaus',
+    title: 'Protect them from identity theft',
+    phase: 'admin',
+    why: 'Thieves sometimes open accounts in the name of a person who has died.',
+    how: 'Write to the credit bureaus, Equifax, Experian and TransUnion, and ask them to mark the file as deceased. Ask for a credit report too, which can show accounts you did not know about.',
+    haveReady: [
+      'The death certificate',
+      'Their Social Security number and last address',
+      'Your ID, and proof that you are the spouse or may act for them',
+    ],
+    actions: [{ type: 'article', label: 'Read about scams', articleId: 'scams' }],
+  },
+  {
+    key: 'settle-funeral-costs',
+    title: 'Settle up the funeral costs',
+    phase: 'admin',
+    why: 'People who paid for the funeral can often be repaid from what the person left, if they have records.',
+    how: 'Check the final bill against what you signed. Record who paid what, with receipts, and give a statement to whoever is settling their affairs.',
+    haveReady: ['The final bills and receipts'],
+    actions: [
+      { type: 'section', label: 'See who paid', section: 'WhoPaid' },
+      { type: 'section', label: 'Make an expense statement', section: 'StatementExport' },
+    ],
+  },
+  {
+    key: 'file-final-tax-return',
+    title: 'File their final tax return',
+    phase: 'admin',
+    why: 'A last income tax return covers their income up to the day they died. If one is needed, it is filed at the usual tax time.',
+    how: 'The spouse or the person settling their affairs files it. Money earned on what they left may need its own return, IRS Form 1041. A tax preparer or irs.gov can tell you what applies.',
+    haveReady: ['Their last tax return', 'Tax forms that arrive in the mail'],
+    actions: [{ type: 'article', label: 'Read about taxes', articleId: 'taxes' }],
+  },
+];
