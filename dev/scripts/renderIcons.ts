@@ -27,8 +27,9 @@ const STYLES_BY_FILE_NAME: Record<string, IconStyle> = {
   'icon-dark.png': { color: dark.primary, scale: ICON_SCALE },
   'icon-adaptive.png': { color: light.primary, scale: ADAPTIVE_ICON_SCALE },
   'icon-monochrome.png': { color: 'black', scale: ADAPTIVE_ICON_SCALE },
-  'splash-light.png': { color: light.primary, scale: 1 },
-  'splash-dark.png': { color: dark.primary, scale: 1 },
+  // Opaque, because Expo's Android splash generator darkens translucent pixels.
+  'splash-light.png': { color: light.primary, background: light.background, scale: 1 },
+  'splash-dark.png': { color: dark.primary, background: dark.background, scale: 1 },
 };
 
 function renderPng({ color, background, scale }: IconStyle): Buffer {
