@@ -1,24 +1,18 @@
-import { randomBytes } from 'node:crypto';
-
 import { Router } from 'express';
 import multer from 'multer';
 
 import { getFileHeaders } from '../../server/http/headers';
 import { parseMimeType } from '../../server/http/parseMimeType';
+import { deriveToken, generateRemotePath } from '../../server/shares/secrets';
 import { MAX_FILE_SIZE_BYTES } from '../../src/lib/documents/limits';
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 type SharedFile = { content: Buffer; mimeType: string; expiresAt: Date };
 
-function generateSecret(): string {
-  return randomBytes(32).toString('base64url');
-}
-
 /** Serves the share API from memory. */
 export function createSharesRouter(): Router {
   const filesByToken = new Map<string, SharedFile>();
-  const tokensByRemotePath = new Map<string, string>();
   const parseUpload = multer({ limits: { fileSize: MAX_FILE_SIZE_BYTES } }).single('file');
   const router = Router();
 
@@ -27,10 +21,9 @@ export function createSharesRouter(): Router {
     if (!request.file?.size || mimeType === null) {
       return response.status(400).json({ message: 'a non-empty file and a mimeType are required' });
     }
-    const remotePath = generateSecret();
-    const token = generateSecret();
+    const remotePath = generateRemotePath();
+    const token = deriveToken(remotePath);
     const expiresAt = new Date(Date.now() + RETENTION_MS);
-    tokensByRemotePath.set(remotePath, token);
     filesByToken.set(token, { content: request.file.buffer, mimeType, expiresAt });
     // The preview and a phone on the LAN reach this server at different addresses.
     const url = `http://${request.host}/s/${token}`;
@@ -39,14 +32,13 @@ export function createSharesRouter(): Router {
 
   router.get('/s/:token', (request, response, next) => {
     const file = filesByToken.get(request.params.token);
-    if (!file || file.expiresAt <= new Date()) return next();
+    if (!file || file.expiresAt.getTime() <= Date.now()) return next();
     return response.set(getFileHeaders(file.mimeType)).send(file.content);
   });
 
   router.delete('/shares/:remotePath', (request, response) => {
-    const token = tokensByRemotePath.get(request.params.remotePath);
-    if (token) filesByToken.delete(token);
-    tokensByRemotePath.delete(request.params.remotePath);
+    const wasDeleted = filesByToken.delete(deriveToken(request.params.remotePath));
+    if (!wasDeleted) return response.status(404).json({ message: 'no share has this remotePath' });
     return response.sendStatus(204);
   });
 

@@ -1,7 +1,7 @@
 import { MIMEType } from 'node:util';
 
 /** RFC 6838 allows 127 characters for the type and for the subtype. */
-export const MAX_MIME_TYPE_LENGTH = 255;
+const MAX_MIME_TYPE_LENGTH = 255;
 
 /** Returns the lowercase `type/subtype` of `fieldValue`, or null when it is not a media type. */
 export function parseMimeType(fieldValue: unknown): string | null {

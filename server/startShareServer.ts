@@ -1,0 +1,50 @@
+import { createApp } from './http/createApp';
+import type { LogStream } from './http/createLoggerOptions';
+import type { Settings } from './settings';
+import { createShareService } from './shares/createShareService';
+import { createS3Store } from './storage/createS3Store';
+import type { ObjectStore } from './storage/ObjectStore';
+import { openDirectoryStore } from './storage/openDirectoryStore';
+
+const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+type ShareServerOptions = { getNowMs?: () => number; logStream?: LogStream };
+
+export type ShareServer = {
+  url: string;
+  /** Stops listening, and resolves when the requests in progress have finished or timed out. */
+  close(): Promise<void>;
+};
+
+async function openStore(settings: Settings): Promise<ObjectStore> {
+  return settings.s3 ? createS3Store(settings.s3) : openDirectoryStore(settings.dataDirectory);
+}
+
+/** Rejects if the store is unusable or the address is taken. */
+export async function startShareServer(
+  settings: Settings,
+  { getNowMs = Date.now, logStream }: ShareServerOptions = {},
+): Promise<ShareServer> {
+  const { host, port, retentionMs, quotaBytes } = settings;
+  const store = await openStore(settings);
+  const shares = createShareService({ store, retentionMs, quotaBytes, getNowMs });
+  await shares.cleanUpStore();
+
+  const app = await createApp(shares, settings, logStream);
+  const url = await app.listen({ host, port });
+  const cleanupTimer = setInterval(() => {
+    shares.cleanUpStore().catch((error) => app.log.error({ err: error }, 'cleanup failed'));
+  }, CLEANUP_INTERVAL_MS);
+
+  async function close(): Promise<void> {
+    clearInterval(cleanupTimer);
+    // A connection that is busy now would otherwise stay open, idle, after its response.
+    app.server.keepAliveTimeout = 1;
+    const shutdownTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await app.close();
+    clearTimeout(shutdownTimer);
+  }
+
+  return { url, close };
+}
