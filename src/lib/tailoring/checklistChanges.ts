@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/text/formatCount';
 import type { ChecklistChanges } from '@/lib/types/tailoring';
 import type { Task } from '@/lib/types/task';
 
@@ -20,9 +21,7 @@ export function diffChecklists(previousTasks: Task[], nextTasks: Task[]): Checkl
 
 function describeChange(tasks: Task[], noun: string, outcome: string): string[] {
   if (tasks.length === 0) return [];
-  return [
-    tasks.length === 1 ? `1 ${noun} was ${outcome}` : `${tasks.length} ${noun}s were ${outcome}`,
-  ];
+  return [`${formatCount(tasks.length, noun)} ${tasks.length === 1 ? 'was' : 'were'} ${outcome}`];
 }
 
 /** Returns one sentence, such as "6 tasks were added and 1 task was removed." */

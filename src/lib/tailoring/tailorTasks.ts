@@ -38,27 +38,6 @@ function indexTemplates(templates: TaskTemplate[]): Map<string | null, TaskTempl
   return new Map(templates.map((template) => [template.key, template]));
 }
 
-/** Returns an open, undated task. The caller assigns its `position`. */
-function createTemplateTask(template: TaskTemplate, id: string, input: TailoringInput): Task {
-  return {
-    id,
-    planId: input.plan.id,
-    templateKey: template.key,
-    title: template.title,
-    notes: null,
-    phase: getTemplatePhase(template, input.answers),
-    position: 0,
-    dueDate: null,
-    dueAt: null,
-    isDueSetByUser: false,
-    isEdited: false,
-    assigneeId: null,
-    done: false,
-    doneAt: null,
-    updatedAt: input.now,
-  };
-}
-
 /** Never assigns a date in the past, but keeps a correct date that has passed since it was set. */
 function resolveDueDate(
   task: Task,
@@ -80,6 +59,28 @@ function applyTemplate(task: Task, template: TaskTemplate, input: TailoringInput
     phase: task.isEdited || task.done ? task.phase : getTemplatePhase(template, input.answers),
     dueDate: resolveDueDate(task, template, input),
   };
+}
+
+/** Returns a new, open task. The caller assigns its `position`. */
+function createTemplateTask(template: TaskTemplate, input: TailoringInput): Task {
+  const task: Task = {
+    id: input.generateId(),
+    planId: input.plan.id,
+    templateKey: template.key,
+    title: template.title,
+    notes: null,
+    phase: template.phase,
+    position: 0,
+    dueDate: null,
+    dueAt: null,
+    isDueSetByUser: false,
+    isEdited: false,
+    assigneeId: null,
+    done: false,
+    doneAt: null,
+    updatedAt: input.now,
+  };
+  return applyTemplate(task, template, input);
 }
 
 /**
@@ -121,9 +122,7 @@ export function tailorTasks(input: TailoringInput): Task[] {
   const missingTemplates = templates.filter(
     ({ key }) => !existingKeys.has(key) && !input.deletedTemplateKeys.has(key),
   );
-  const addedTasks = missingTemplates.map((template) =>
-    applyTemplate(createTemplateTask(template, input.generateId(), input), template, input),
-  );
+  const addedTasks = missingTemplates.map((template) => createTemplateTask(template, input));
 
   const tasksByKey = new Map(
     [...retainedTasks, ...addedTasks].map((task) => [task.templateKey, task]),
@@ -149,27 +148,25 @@ export function tailorTasks(input: TailoringInput): Task[] {
 }
 
 /**
- * Returns the checklist with every template task restored, open and in template order. Notes stay,
- * and so does a task that has notes but no longer applies. The user's own tasks come last.
+ * Returns the checklist with every applicable template task restored: open, in template order and
+ * with its notes. Other template tasks stay only if they have notes. They and the user's own tasks
+ * come last in their phase.
  */
 export function resetTasks(input: TailoringInput, keepsOwnTasks: boolean): Task[] {
-  const templatesByKey = indexTemplates([
-    ...selectTemplates(input.library, input.plan, input.answers),
-    ...listAllTemplates(input.library),
-  ]);
   const tasksByKey = new Map(input.tasks.map((task) => [task.templateKey, task]));
-
-  // A task for every template, the selected ones first. `tailorTasks` removes the surplus.
-  const templateTasks = [...templatesByKey.values()].map((template) => {
-    const task = tasksByKey.get(template.key);
-    return {
-      ...createTemplateTask(template, task?.id ?? input.generateId(), input),
-      notes: task?.notes ?? null,
-    };
-  });
-  const otherTasks = input.tasks.filter((task) =>
-    task.templateKey === null ? keepsOwnTasks : !templatesByKey.has(task.templateKey),
+  const restoredTasks = selectTemplates(input.library, input.plan, input.answers).map(
+    (template) => {
+      const restoredTask = createTemplateTask(template, input);
+      const { id, notes } = tasksByKey.get(template.key) ?? restoredTask;
+      return { ...restoredTask, id, notes };
+    },
   );
 
-  return tailorTasks({ ...input, tasks: renumberTasks([...templateTasks, ...otherTasks]) });
+  const restoredKeys = new Set(restoredTasks.map((task) => task.templateKey));
+  const otherTasks = input.tasks.filter((task) =>
+    task.templateKey === null
+      ? keepsOwnTasks
+      : !restoredKeys.has(task.templateKey) && Boolean(task.notes),
+  );
+  return renumberTasks([...restoredTasks, ...otherTasks]);
 }

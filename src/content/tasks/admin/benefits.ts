@@ -5,11 +5,11 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
     key: 'notify-social-security',
     title: 'Make sure Social Security knows',
     phase: 'admin',
-    why: 'Social Security is not owed for the month of the death. The payment that arrives the next month, and any after it, has to go back.',
-    how: 'Ask the funeral director, who normally reports the death. If not, call 800-772-1213 (TTY 800-325-0778) soon. One report covers Medicare too. Ask the bank to return any payments that are not owed.',
+    why: 'If they received Social Security, none is due for the month of the death. The payment that arrives the next month, and any after it, has to go back.',
+    how: 'Ask whether the funeral director has reported the death. If not, call 800-772-1213 (TTY 800-325-0778) soon. One report covers Medicare too. Ask the bank to return any payments that are not owed.',
     haveReady: ['Their Social Security number', 'Their dates of birth and death'],
     phoneScript:
-      'I am calling about [name], who died on [date]. Has the death been reported? Does any payment need to be returned?',
+      'I am calling about [name], who died on [date]. Has the death been reported, and does any payment need to go back? Could a relative or former spouse get survivor benefits?',
     actions: [
       { type: 'call', label: 'Call Social Security', phone: '800-772-1213' },
       { type: 'article', label: 'Read about Social Security', articleId: 'social-security' },
@@ -57,7 +57,7 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
     title: 'Ask about benefits for their dependents',
     phase: 'admin',
     why: 'A child, an adult child with a disability or a dependent parent may qualify for monthly Social Security.',
-    how: "Call 800-772-1213 and ask about each person. If they were on this person's health plan, ask the plan when coverage ends. There are 60 days from then to join a Marketplace plan.",
+    how: 'Call 800-772-1213 and ask about each person. If any of them shared the health plan of the person who died, ask the plan when coverage ends. There are 60 days from then to join a plan through the Health Insurance Marketplace.',
     haveReady: [
       'Birth certificates',
       'Social Security numbers',
@@ -76,7 +76,7 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
     title: "Check their spouse's health insurance",
     phase: 'admin',
     why: 'If a spouse was on their plan, that coverage may end, and the time to replace it is short.',
-    how: "Ask the plan for the last covered day. There are 60 days from then to join a Marketplace plan. Many work plans can be kept for a time under a law called COBRA, with at least 60 days to choose. The spouse's own employer may allow less time, so ask there first.",
+    how: "Ask the plan for the last covered day. There are 60 days from then to join a plan through the Health Insurance Marketplace. Many work plans can be kept for a time under a law called COBRA, with at least 60 days to choose. The spouse's own employer may allow less time, so ask there first.",
     haveReady: ['The insurance card', 'Any letter from the plan'],
     when: { spouse: ['yes'] },
     actions: [
@@ -109,7 +109,7 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
     title: 'Tell VA, and ask about help for survivors',
     phase: 'admin',
     why: 'Any VA payments need to stop. A spouse or child may qualify for monthly payments, health coverage or help with school.',
-    how: 'See va.gov for how to report the death, or ask your county veterans office to help. If they had military retirement pay, also tell the Defense Finance and Accounting Service (DFAS). For grief support, the TAPS helpline is always open at 800-959-8277.',
+    how: 'See va.gov for how to report the death, or ask your county veterans office to help. If they had military retirement pay, also tell the Defense Finance and Accounting Service (DFAS). TAPS, a group for grieving military families, answers at any hour at 800-959-8277.',
     haveReady: ['Their Social Security or VA file number', 'The DD214', 'The death certificate'],
     when: { veteran: ['yes'] },
     actions: [

@@ -47,7 +47,7 @@ export const REMEMBRANCE_TASKS: TaskTemplate[] = [
     key: 'order-headstone',
     title: 'Choose a headstone or marker',
     phase: 'admin',
-    why: 'There is usually no hurry. Some cemeteries and some traditions ask families to wait.',
+    why: 'There is usually no hurry. Some cemeteries and some traditions ask families to wait. For a veteran, VA may provide one at no cost.',
     how: "Get the cemetery's rules and its fee for setting the stone, then compare a few sellers. Have a second person check the names and dates before you approve the design.",
     haveReady: ['The location of the grave', 'The words you would like'],
     when: { disposition: ['burial'] },

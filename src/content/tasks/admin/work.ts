@@ -24,7 +24,7 @@ export const WORK_TASKS: TaskTemplate[] = [
     title: 'Claim final pay and work benefits',
     phase: 'admin',
     why: 'The family may be owed wages, unused leave, life insurance or retirement savings.',
-    how: 'Ask the benefits office for a written list, and who is named to receive each. Ask any union too. If the death was connected to the job, ask about workers compensation.',
+    how: "Ask the benefits office for a written list, and who is named to receive each. Ask any union too. If the death was connected to the job, ask about workers' compensation.",
     haveReady: ['A recent pay stub', 'A certified death certificate'],
     when: { job: ['employed'] },
     actions: [

@@ -42,7 +42,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
     key: 'choose-casket',
     title: 'Choose a casket or shroud',
     phase: 'arrangements',
-    why: 'A casket is often the largest single cost. No casket preserves a body for the long term, whatever its price.',
+    why: 'A casket is often the largest single cost. A simple one serves just as well as a costly one.',
     how: 'Ask for the written prices before you look. The funeral home must accept a casket bought elsewhere, with no handling fee. If you want only a shroud, which is a cloth wrapping, check that the cemetery allows it.',
     haveReady: ['Your budget', 'Their approximate height and weight'],
     when: { disposition: ['burial'] },
@@ -50,7 +50,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
   },
   {
     key: 'ask-about-liner',
-    title: 'Ask if the cemetery requires a liner',
+    title: 'Ask if the cemetery requires a grave liner',
     phase: 'arrangements',
     why: 'A liner or vault is a box around the casket that keeps the ground from sinking. In most places no law requires one, but many cemeteries do.',
     how: 'If one is required, a plain liner meets the rule as well as a vault. Ask both the cemetery and the funeral home for a price.',
@@ -102,7 +102,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
   },
   {
     key: 'plan-donation-fallback',
-    title: 'Have a second plan if donation falls through',
+    title: 'Have a second plan in case the program says no',
     phase: 'arrangements',
     why: 'A program can say no even to a registered donor, for reasons such as an autopsy, an infection or weight. That takes nothing away from their generosity.',
     how: 'Ask whether another program might accept. Agree on burial or cremation just in case, and keep one provider in mind.',

@@ -9,7 +9,7 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     how: 'Ask family, and look for a discharge paper called the DD214. Tell the funeral director before you buy a grave or a marker.',
     haveReady: ['Their branch and years of service, if known'],
     unless: { veteran: ['yes', 'no'] },
-    actions: [{ type: 'article', label: 'Read about VA burial', articleId: 'va-burial' }],
+    actions: [{ type: 'article', label: 'Read about burial for veterans', articleId: 'va-burial' }],
   },
   {
     key: 'find-discharge-papers',
@@ -43,6 +43,7 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     immediateWhen: { promptFuneral: ['yes'] },
     actions: [
       { type: 'call', label: 'Call the VA scheduling office', phone: '800-535-1117' },
+      { type: 'call', label: 'Call Arlington', phone: '877-907-8585' },
       { type: 'article', label: 'Read about VA burial', articleId: 'va-burial' },
     ],
   },

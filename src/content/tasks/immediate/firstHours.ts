@@ -7,7 +7,7 @@ export const FIRST_HOURS_TASKS: TaskTemplate[] = [
     title: 'Call the hospice, or 911',
     phase: 'immediate',
     why: 'A doctor, nurse or other official has to confirm the death before anything else can happen. This is called pronouncing the death.',
-    how: 'If they were in hospice care, call the hospice instead of 911. Otherwise call 911. In a hospital or nursing home, the staff see to this. If it has already been done, check this off.',
+    how: 'In a hospital or nursing home, tell the staff. If they were in hospice care, call the hospice instead of 911. Otherwise, call 911. If this has already been done, check it off.',
     haveReady: [
       'The address where you are',
       'Any do-not-resuscitate (DNR) order, since without it medics may try to revive them',
@@ -64,7 +64,7 @@ export const FIRST_HOURS_TASKS: TaskTemplate[] = [
   },
   {
     key: 'share-donor-wishes',
-    title: 'Say if they wished to be an organ donor',
+    title: 'Check if they wished to be an organ donor',
     phase: 'immediate',
     why: 'Eye and tissue donation has to happen within 24 hours of the death. It costs the family nothing, and you can still have the funeral you want.',
     how: "Look at their driver's license or health care papers, then tell the nurse, doctor or medical examiner right away. If donation is not wanted, or the time has passed, check this off.",
@@ -106,7 +106,7 @@ export const FIRST_HOURS_TASKS: TaskTemplate[] = [
     title: 'Ask a funeral home to come for them',
     phase: 'immediate',
     why: 'Once the death is confirmed and officials allow it, a funeral home or cremation provider takes the person into its care.',
-    how: 'Ask the price on the phone first. A hospital may be able to wait while you choose, so ask. You can change funeral homes later, though you may pay for a second trip.',
+    how: 'Ask the price on the phone first, and mention any religious customs. A hospital may be able to wait while you choose, so ask. You can change funeral homes later, though you may pay for a second trip.',
     haveReady: ['Their full name and where they are now', 'The name of the doctor or hospice'],
     phoneScript:
       '[Name] has died and is at [place]. What do you charge to bring them into your care? Please do nothing further until we have talked about prices.',

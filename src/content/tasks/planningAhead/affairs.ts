@@ -126,7 +126,7 @@ export const AFFAIRS_PLANNING_TASKS: TaskTemplate[] = [
     key: 'ahead-save-backup',
     title: 'Save a backup of this plan',
     phase: 'admin',
-    why: 'This plan is kept only on this phone. A backup file lets you or your family open it on another.',
+    why: 'Your plan is kept only on this phone. A backup file lets you or your family open it on another.',
     how: 'Save the file somewhere other than this phone. Look over the plan now and then, and save a new backup when it changes.',
     haveReady: ['A safe place to keep the file'],
     actions: [{ type: 'section', label: 'Make a backup', section: 'Backup' }],
