@@ -13,8 +13,8 @@ type ShareServerOptions = { getNowMs?: () => number; logStream?: LogStream };
 
 export type ShareServer = {
   url: string;
-  /** Stops listening, and resolves when the requests in progress have finished or timed out. */
-  close(): Promise<void>;
+  /** Stops listening, and gives the requests in progress `timeoutMs` to finish. */
+  close(timeoutMs?: number): Promise<void>;
 };
 
 async function openStore(settings: Settings): Promise<ObjectStore> {
@@ -37,11 +37,11 @@ export async function startShareServer(
     shares.cleanUpStore().catch((error) => app.log.error({ err: error }, 'cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
 
-  async function close(): Promise<void> {
+  async function close(timeoutMs = SHUTDOWN_TIMEOUT_MS): Promise<void> {
     clearInterval(cleanupTimer);
     // A connection that is busy now would otherwise stay open, idle, after its response.
     app.server.keepAliveTimeout = 1;
-    const shutdownTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    const shutdownTimer = setTimeout(() => app.server.closeAllConnections(), timeoutMs);
     await app.close();
     clearTimeout(shutdownTimer);
   }
