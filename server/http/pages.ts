@@ -1,15 +1,10 @@
 import { type Palette, PALETTES } from '../../src/lib/design/colors';
-
-const SPRIG_SVG = `<svg viewBox="0 0 48 48" width="48" height="48" aria-hidden="true" fill="none"
-  stroke="currentColor" stroke-width="2.6" stroke-linecap="round">
-  <path d="M24 39V9M24 33l-8-6M24 33l8-6M24 26l-7-6M24 26l7-6M24 19l-5-6M24 19l5-6"
-    transform="rotate(20 24 24)"/>
-</svg>`;
+import { renderSprigSvg } from '../../src/lib/design/sprig';
 
 function renderColorVariables(palette: Palette): string {
   return `--background: ${palette.background}; --text: ${palette.text};
     --text-secondary: ${palette.textSecondary}; --separator: ${palette.separator};
-    --primary: ${palette.primary}; --primary-background: ${palette.primaryBackground};`;
+    --primary: ${palette.primary};`;
 }
 
 /** `title` and `message` are inserted as HTML, so they must never come from a request. */
@@ -28,16 +23,16 @@ function renderPage(title: string, message: string): string {
     background: var(--background); color: var(--text);
     font: 1.0625rem/1.55 Inter, system-ui, sans-serif; }
   header, h1 { font-family: Nunito, ui-rounded, system-ui, sans-serif; font-weight: 800; }
-  header { display: flex; align-items: center; gap: 0.75rem; color: var(--primary);
+  header { display: flex; align-items: center; color: var(--primary);
     font-size: 1.1875rem; }
-  svg { border-radius: 50%; background: var(--primary-background); }
+  svg { display: block; margin-left: -10px; }
   h1 { margin: 2rem 0 0.75rem; font-size: 2rem; line-height: 1.2; }
   footer { margin-top: 2rem; padding-top: 1rem; border-top: 1px solid var(--separator);
     color: var(--text-secondary); font-size: 0.875rem; }
 </style>
 </head>
 <body>
-<header>${SPRIG_SVG} Rosemary</header>
+<header><span aria-hidden="true">${renderSprigSvg('currentColor', 48)}</span>Rosemary</header>
 <main>
 <h1>${title}</h1>
 <p>${message}</p>

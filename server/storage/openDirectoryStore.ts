@@ -16,7 +16,7 @@ import { DiskFullError } from '../errors';
 import { isObjectName, type ObjectStore } from './ObjectStore';
 
 const TEMPORARY_SUFFIX = '.tmp';
-const READ_SIZE_BYTES = 256 * 1024;
+const READ_SIZE_BYTES = 512 * 1024;
 const WRITE_BUFFER_BYTES = 256 * 1024;
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
