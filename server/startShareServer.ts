@@ -2,7 +2,6 @@ import { createApp } from './http/createApp';
 import type { LogStream } from './http/createLoggerOptions';
 import type { Settings } from './settings';
 import { createShareService } from './shares/createShareService';
-import { createS3Store } from './storage/createS3Store';
 import type { ObjectStore } from './storage/ObjectStore';
 import { openDirectoryStore } from './storage/openDirectoryStore';
 
@@ -18,7 +17,10 @@ export type ShareServer = {
 };
 
 async function openStore(settings: Settings): Promise<ObjectStore> {
-  return settings.s3 ? createS3Store(settings.s3) : openDirectoryStore(settings.dataDirectory);
+  if (!settings.s3) return openDirectoryStore(settings.dataDirectory);
+  // Imported here, so that a server on a directory never loads the AWS SDK.
+  const { createS3Store } = await import('./storage/createS3Store');
+  return createS3Store(settings.s3);
 }
 
 /** Rejects if the store is unusable or the address is taken. */

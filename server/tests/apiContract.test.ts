@@ -30,12 +30,16 @@ async function startStandIn() {
   return { uploadUrl: url, linkUrl: url };
 }
 
-/** One instance takes every upload, and the other serves and deletes every link. */
+function startInstance(environment) {
+  return waitForListeningUrl(spawnServer(createTemporaryDirectory(), environment).npm);
+}
+
+/** One process takes every upload, and the other serves and deletes every link. */
 async function startTwoS3Instances() {
   const environment = await createTestBucket();
-  const linkServer = await startTestServer(environment);
-  const uploadServer = await startTestServer({ ...environment, PUBLIC_BASE_URL: linkServer.url });
-  return { uploadUrl: uploadServer.url, linkUrl: linkServer.url };
+  const linkUrl = await startInstance(environment);
+  const uploadUrl = await startInstance({ ...environment, PUBLIC_BASE_URL: linkUrl });
+  return { uploadUrl, linkUrl };
 }
 
 const TARGETS = IS_S3_RUN

@@ -1,20 +1,16 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { createShare, startPartialUpload } from './support/shareRequests';
+import { spawnServer } from './support/spawnServer';
 import {
   createTemporaryDirectory,
   getDirectorySizeBytes,
-  registerCleanup,
   runCleanups,
 } from './support/testResources';
 import { waitForListeningUrl } from './support/waitForListeningUrl';
 import { waitUntil } from './support/waitUntil';
-
-const REPOSITORY_DIRECTORY = join(__dirname, '../..');
 
 let workingDirectory;
 let dataDirectory;
@@ -25,30 +21,6 @@ beforeEach(() => {
 });
 afterEach(runCleanups);
 
-/** Runs `npm run server` in its own process group. */
-function spawnServer(environment) {
-  const npm = spawn('npm', ['run', 'server', '--prefix', REPOSITORY_DIRECTORY], {
-    cwd: workingDirectory,
-    detached: true,
-    env: {
-      PATH: process.env.PATH,
-      npm_config_update_notifier: 'false',
-      PORT: '0',
-      SHARE_DATA_DIRECTORY: 'shares',
-      ...environment,
-    },
-  });
-  const exitCode = once(npm, 'close').then(([code]) => code);
-
-  async function killGroup() {
-    if (npm.exitCode === null && npm.signalCode === null) process.kill(-npm.pid, 'SIGKILL');
-    await exitCode;
-  }
-
-  registerCleanup(killGroup);
-  return { npm, exitCode, killGroup };
-}
-
 function isRefusingRequests(url) {
   return fetch(`${url}/health`).then(
     (response) => !response.ok,
@@ -57,12 +29,12 @@ function isRefusingRequests(url) {
 }
 
 test('resolves a relative SHARE_DATA_DIRECTORY from where the command was run', async () => {
-  await createShare(await waitForListeningUrl(spawnServer().npm));
+  await createShare(await waitForListeningUrl(spawnServer(workingDirectory).npm));
   expect(readdirSync(dataDirectory)).toHaveLength(1);
 });
 
 test('exits with code 1 and names an invalid setting', async () => {
-  const { npm, exitCode } = spawnServer({ PORT: 'eighty' });
+  const { npm, exitCode } = spawnServer(workingDirectory, { PORT: 'eighty' });
   expect(await text(npm.stderr)).toContain('PORT must be an integer');
   expect(await exitCode).toBe(1);
 });
@@ -70,7 +42,7 @@ test('exits with code 1 and names an invalid setting', async () => {
 test.each(['SIGTERM', 'SIGINT'])(
   'on %s, finishes an upload in progress and exits with code 0',
   async (signal) => {
-    const { npm, exitCode } = spawnServer();
+    const { npm, exitCode } = spawnServer(workingDirectory);
     const url = await waitForListeningUrl(npm);
     const upload = startPartialUpload(url);
     await waitUntil(() => getDirectorySizeBytes(dataDirectory) > 0);
@@ -84,13 +56,13 @@ test.each(['SIGTERM', 'SIGINT'])(
 );
 
 test('at start-up, removes the upload that a killed process left', async () => {
-  const { npm, killGroup } = spawnServer();
+  const { npm, killGroup } = spawnServer(workingDirectory);
   startPartialUpload(await waitForListeningUrl(npm));
   await waitUntil(() => getDirectorySizeBytes(dataDirectory) > 0);
   await killGroup();
   expect(readdirSync(dataDirectory)).toEqual([expect.stringMatching(/\.tmp$/)]);
 
-  await waitForListeningUrl(spawnServer().npm);
+  await waitForListeningUrl(spawnServer(workingDirectory).npm);
 
   expect(readdirSync(dataDirectory)).toEqual([]);
 });
