@@ -13,8 +13,10 @@ import {
   postParts,
   uploadFile,
 } from './support/shareRequests';
+import { spawnServer } from './support/spawnServer';
 import { MS_PER_DAY, startTestServer } from './support/startTestServer';
-import { registerCleanup, runCleanups } from './support/testResources';
+import { createTemporaryDirectory, registerCleanup, runCleanups } from './support/testResources';
+import { waitForListeningUrl } from './support/waitForListeningUrl';
 
 const FILE_PART = ['file', new File([PDF_CONTENT], 'a.pdf')];
 const MIME_TYPE_PART = ['mimeType', 'application/pdf'];
