@@ -16,6 +16,12 @@ export function listTasks(database: Database, planId: string): Task[] {
     .all();
 }
 
+export function getTask(database: Database, taskId: string): Task {
+  const [task] = database.select().from(tasks).where(eq(tasks.id, taskId)).all();
+  if (!task) throw new Error(`no task has taskId ${taskId}`);
+  return task;
+}
+
 export function insertTasks(database: Database, newTasks: Task[]): void {
   if (newTasks.length > 0) database.insert(tasks).values(newTasks).run();
 }

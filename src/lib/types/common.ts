@@ -10,3 +10,6 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** The result of parsing user input. `error` is shown to the user. */
 export type ParseResult<T> = { ok: true; value: T } | { ok: false; error: string };
+
+/** One choice of a chip group, radio group or picker. */
+export type Option<Value> = { value: Value; label: string; icon?: IconName };

@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { QuoteKind } from './quote';
-import type { Phase } from './task';
 
 export type TabParamList = {
   Home: undefined;
@@ -17,7 +16,7 @@ export type StackParamList = {
   FirstRun: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  TaskEdit: { taskId?: string; phase?: Phase };
+  TaskEdit: { taskId?: string };
   TailoringQuestions: undefined;
   RecordDeath: undefined;
 
@@ -30,7 +29,7 @@ export type StackParamList = {
   VendorDetail: { vendorId: string };
   VendorEdit: { vendorId?: string };
   QuoteEdit: { vendorId: string; quoteId?: string; kind?: QuoteKind };
-  QuoteComparison: { kind?: QuoteKind };
+  QuoteComparison: { kind: QuoteKind } | undefined;
 
   DocumentDetail: { documentId: string };
   DocumentEdit: { documentId: string };
