@@ -1,5 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
-
 const { PALETTES } = require('./src/lib/design/colors');
 
 function getColorVariables(palette) {
@@ -22,7 +20,7 @@ module.exports = {
       colors: Object.fromEntries(
         Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`]),
       ),
-      borderWidth: { hairline: hairlineWidth() },
+      borderWidth: { hairline: '0.5px' },
     },
   },
   plugins: [addColorVariables],

@@ -1,0 +1,42 @@
+import { useToast } from '@/hooks/useToast';
+import { useWrite } from '@/hooks/useWrite';
+import { PHASE_TEXT } from '@/lib/checklist/phases';
+import type { TaskDetails } from '@/lib/checklist/taskForm';
+import type { Task } from '@/lib/types/task';
+import * as taskEdits from '@/storage/taskEdits';
+
+type TaskWrites = {
+  addTask(details: TaskDetails): void;
+  editTask(taskId: string, details: TaskDetails): void;
+  setTaskDone(taskId: string, done: boolean): void;
+  moveTask(taskId: string, offset: -1 | 1): void;
+  /** Deletes `task` and offers Undo in a toast. */
+  deleteTask(task: Task): void;
+};
+
+export function useTaskWrites(): TaskWrites {
+  const runWrite = useWrite();
+  const showToast = useToast();
+
+  return {
+    addTask(details) {
+      runWrite((context) => taskEdits.addTask(context, details));
+      showToast(`Added to ${PHASE_TEXT[details.phase].title}`);
+    },
+    editTask(taskId, details) {
+      runWrite((context) => taskEdits.editTask(context, taskId, details));
+    },
+    setTaskDone(taskId, done) {
+      runWrite((context) => taskEdits.setTaskDone(context, taskId, done));
+    },
+    moveTask(taskId, offset) {
+      runWrite((context) => taskEdits.moveTask(context, taskId, offset));
+    },
+    deleteTask(task) {
+      runWrite((context) => taskEdits.deleteTask(context, task));
+      showToast(`Deleted “${task.title}”`, () =>
+        runWrite((context) => taskEdits.restoreTask(context, task)),
+      );
+    },
+  };
+}
