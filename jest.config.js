@@ -12,6 +12,7 @@ const UNCOMPILED_PACKAGES = [
   'expo',
   '@expo',
   'nativewind',
+  'standard-navigation',
 ];
 
 const baseProject = {
@@ -55,6 +56,7 @@ function createLogicProject(displayName, timeZone) {
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: '<rootDir>/tests/support/compileStyles.js',
   projects: [
     createPhoneProject('ios', WEST_OF_UTC),
     createPhoneProject('android', EAST_OF_UTC),

@@ -5,6 +5,7 @@ import { createFakeImageProcessor } from '@dev/fakes/createFakeImageProcessor';
 import { createFakeLinking } from '@dev/fakes/createFakeLinking';
 import { createFakeNetworkMonitor } from '@dev/fakes/createFakeNetworkMonitor';
 import { createFakePickers } from '@dev/fakes/createFakePickers';
+import { createFakePrinting } from '@dev/fakes/createFakePrinting';
 import { createFakeSharing } from '@dev/fakes/createFakeSharing';
 import { createInMemoryFileStore } from '@dev/fakes/createInMemoryFileStore';
 import { createNodeHttpTransport } from '@dev/fakes/createNodeHttpTransport';
@@ -44,14 +45,7 @@ export async function createTestPlatform({ shareApiUrl = null, databaseBytes, ..
     linking: createFakeLinking(),
     clipboard,
     sharing: createFakeSharing(files),
-    printing: {
-      // The file holds the HTML itself, so that a test can read what was printed.
-      async renderPdf(html) {
-        const uri = files.getCacheUri(`print/${randomUUID()}.pdf`);
-        await files.writeText(uri, html);
-        return uri;
-      },
-    },
+    printing: createFakePrinting(files),
     dialogs: createFakeDialogs(),
     network,
     http: createNodeHttpTransport(files, network),

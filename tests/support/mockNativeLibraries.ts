@@ -12,3 +12,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./MockModal'));

@@ -1,0 +1,74 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai';
+import type { ComponentType, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { isMotionReducedAtom } from '@/atoms/motion';
+import { activePlanIdAtom } from '@/atoms/plan';
+import { useClockTicks } from '@/hooks/useClockTicks';
+import type { StackParamList } from '@/lib/types/routes';
+import { TaskEditScreen } from '@/screens/checklist/TaskEditScreen';
+import { FirstRunScreen } from '@/screens/FirstRunScreen';
+
+import { BACKUP_ROUTES } from './routes/backupRoutes';
+import { DOCUMENT_ROUTES } from './routes/documentRoutes';
+import { EXPENSE_ROUTES } from './routes/expenseRoutes';
+import { EXPORT_ROUTES } from './routes/exportRoutes';
+import { GUIDANCE_ROUTES } from './routes/guidanceRoutes';
+import { SETTINGS_ROUTES } from './routes/settingsRoutes';
+import { VENDOR_ROUTES } from './routes/vendorRoutes';
+import type { StackRoutes } from './StackRoutes';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const FIRST_RUN_ROUTES: StackRoutes = {
+  FirstRun: { component: FirstRunScreen },
+  ...(BACKUP_ROUTES.Restore && { Restore: BACKUP_ROUTES.Restore }),
+};
+
+const PLAN_ROUTES: StackRoutes = {
+  Tabs: { component: TabNavigator },
+  TaskEdit: { component: TaskEditScreen, isModal: true },
+  ...EXPENSE_ROUTES,
+  ...VENDOR_ROUTES,
+  ...DOCUMENT_ROUTES,
+  ...GUIDANCE_ROUTES,
+  ...SETTINGS_ROUTES,
+  ...BACKUP_ROUTES,
+  ...EXPORT_ROUTES,
+};
+
+export function RootNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  const planId = useAtomValue(activePlanIdAtom);
+  const isMotionReduced = useAtomValue(isMotionReducedAtom);
+
+  useClockTicks();
+
+  const routes = planId === null ? FIRST_RUN_ROUTES : PLAN_ROUTES;
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        // Each screen measures its own safe area, because an iOS modal sits below the status bar.
+        screenLayout={({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>}
+      >
+        {/* A new `navigationKey` unmounts every screen, so none outlives its plan. */}
+        <Stack.Group navigationKey={planId ?? 'first-run'}>
+          {Object.entries(routes).map(([name, { component, isModal }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackParamList}
+              component={component as ComponentType}
+              options={isModal && { presentation: 'modal' }}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

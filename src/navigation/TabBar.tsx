@@ -1,0 +1,67 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppIcon } from '@/components/AppIcon';
+import { Touchable } from '@/components/buttons/Touchable';
+import { AppText } from '@/components/text/AppText';
+import { BAR_MAX_FONT_SCALE } from '@/lib/design/typography';
+import type { IconName } from '@/lib/types/common';
+import type { TabParamList } from '@/lib/types/routes';
+
+const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
+  Home: { selected: 'home', unselected: 'home-outline' },
+  Checklist: { selected: 'checkmark-circle', unselected: 'checkmark-circle-outline' },
+  Expenses: { selected: 'pie-chart', unselected: 'pie-chart-outline' },
+  Vendors: { selected: 'people', unselected: 'people-outline' },
+  Documents: { selected: 'document-text', unselected: 'document-text-outline' },
+};
+
+/** Unlike React Navigation's own bar, which has a fixed height, this one grows with its labels. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  function handlePress(route: { key: string; name: string }): void {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row justify-center border-t-hairline border-separator bg-surface"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const icons = TAB_ICONS[route.name as keyof TabParamList];
+        const color = isSelected ? 'primary' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
+            onPress={() => handlePress(route)}
+            className="max-w-36 shrink grow items-center gap-0.5 py-2"
+          >
+            <AppIcon
+              name={isSelected ? icons.selected : icons.unselected}
+              size={24}
+              color={color}
+            />
+            <AppText
+              variant="chip"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              style={{ fontSize: 12 }}
+            >
+              {route.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

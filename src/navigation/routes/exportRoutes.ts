@@ -1,0 +1,3 @@
+import type { StackRoutes } from '../StackRoutes';
+
+export const EXPORT_ROUTES: StackRoutes = {};

@@ -1,0 +1,46 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+
+import { planAtom } from '@/atoms/plan';
+import { nextStepAtom, overallProgressAtom } from '@/atoms/tasks';
+import { PillButton } from '@/components/buttons/PillButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { BudgetCard } from '@/components/dashboard/BudgetCard';
+import { NextStepCard } from '@/components/dashboard/NextStepCard';
+import { ProgressSummary } from '@/components/dashboard/ProgressSummary';
+import { SectionTiles } from '@/components/dashboard/SectionTiles';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { AppText } from '@/components/text/AppText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export function DashboardScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const plan = useAtomValue(planAtom);
+  const nextStep = useAtomValue(nextStepAtom);
+  const hasTasks = useAtomValue(overallProgressAtom).totalCount > 0;
+
+  return (
+    <ScrollScreen
+      variant="root"
+      title={plan.name}
+      headerButton={
+        <RoundButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <ProgressSummary />
+      {nextStep && <NextStepCard task={nextStep} />}
+      {!nextStep && hasTasks && (
+        <AppText color="textSecondary">Nothing on your checklist needs you now.</AppText>
+      )}
+      {!hasTasks && (
+        <PillButton label="Add a task" onPress={() => navigation.navigate('TaskEdit', {})} />
+      )}
+      <BudgetCard />
+      <SectionTiles />
+    </ScrollScreen>
+  );
+}

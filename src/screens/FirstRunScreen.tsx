@@ -1,0 +1,42 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { todayAtom } from '@/atoms/clock';
+import { PillButton } from '@/components/buttons/PillButton';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { NewPlanFields } from '@/components/plans/NewPlanFields';
+import { SprigMark } from '@/components/SprigMark';
+import { AppText } from '@/components/text/AppText';
+import { useStartPlan } from '@/hooks/plans/useStartPlan';
+import { useAction } from '@/hooks/useAction';
+import { createNewPlanSchema, EMPTY_NEW_PLAN } from '@/lib/plans/planForm';
+
+export function FirstRunScreen(): ReactNode {
+  const startPlan = useStartPlan();
+  const today = useAtomValue(todayAtom);
+  const form = useForm({
+    defaultValues: EMPTY_NEW_PLAN,
+    resolver: valibotResolver(createNewPlanSchema(today)),
+  });
+
+  const handleContinue = useAction('Your plan could not be started', form.handleSubmit(startPlan));
+
+  return (
+    <ScrollScreen variant="root">
+      <SprigMark />
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        We’ll take this one step at a time
+      </AppText>
+      <AppText color="textSecondary">
+        Rosemary keeps your steps, costs, contacts and papers together. No account is needed.
+      </AppText>
+      <NewPlanFields control={form.control} />
+      <View className="grow justify-end">
+        <PillButton label="Continue" onPress={handleContinue} />
+      </View>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readRows } from '@tests/support/createTestContext';
+import { createTask } from '@tests/support/factories';
+import { failWrites } from '@tests/support/failWrites';
+import { flushUpdates, launchApp } from '@tests/support/launchApp';
+import {
+  fillField,
+  getLabels,
+  openTab,
+  pickDate,
+  pickDateTime,
+  press,
+  pressDialogButton,
+} from '@tests/support/userActions';
+
+async function openForm(buttonName, tasks = []) {
+  const context = await launchApp({ tasks });
+  await openTab('Checklist');
+  await press(buttonName);
+  return context;
+}
+
+describe('a new task', () => {
+  test('is added at the end of its phase', async () => {
+    await openForm('Add task', [createTask({ title: 'A' })]);
+
+    await fillField('Title', '  Feed the cat ');
+    await press('Save');
+
+    expect(getLabels('checkbox')).toEqual(['A', 'Feed the cat']);
+  });
+
+  test.each([
+    ['   ', /^Enter a title/],
+    ['x'.repeat(121), /up to 120 characters/],
+  ])('with an invalid title shows the cause and keeps the text', async (title, expected) => {
+    await openForm('Add task');
+
+    await fillField('Title', title);
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+    expect(screen.getByLabelText('Title').props.value).toBe(title);
+  });
+
+  test('is written once on a double tap', async () => {
+    const context = await openForm('Add task');
+    await fillField('Title', 'Feed the cat');
+
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await flushUpdates();
+
+    expect(readRows(context, 'tasks')).toHaveLength(1);
+  });
+
+  test('can be saved again after a failed write', async () => {
+    const context = await openForm('Add task');
+    await fillField('Title', 'Feed the cat');
+    const allowWrites = failWrites(context);
+    await press('Save');
+    await pressDialogButton(context, 'OK');
+
+    allowWrites();
+    await press('Save');
+
+    expect(getLabels('checkbox')).toEqual(['Feed the cat']);
+  });
+
+  test('with a due date and no time stores a calendar date', async () => {
+    const context = await openForm('Add task');
+
+    await fillField('Title', 'Feed the cat');
+    await pickDate('Due date', '2027-06-10');
+    await press('Save');
+
+    expect(readRows(context, 'tasks')).toMatchObject([{ dueDate: '2027-06-10', dueAt: null }]);
+  });
+
+  test('with a due time stores an instant', async () => {
+    setTimeZone('America/New_York');
+    const context = await openForm('Add task');
+
+    await fillField('Title', 'Meet the director');
+    await pickDate('Due date', '2027-03-14');
+    await pickDateTime('Time', '2027-01-07T13:00');
+    await press('Save');
+
+    const dueAt = '2027-03-14T17:00:00.000Z';
+    expect(readRows(context, 'tasks')).toMatchObject([{ dueDate: null, dueAt }]);
+  });
+});
+
+describe('closing with edits', () => {
+  async function closeEditedForm() {
+    const context = await openForm('A', [createTask({ title: 'A' })]);
+    await fillField('Title', 'B');
+    await press('Close');
+    return context;
+  }
+
+  test('"Keep editing" keeps the text', async () => {
+    await pressDialogButton(await closeEditedForm(), 'Keep editing');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('B');
+  });
+
+  test('"Discard" returns to the unchanged checklist', async () => {
+    await pressDialogButton(await closeEditedForm(), 'Discard');
+
+    expect(getLabels('checkbox')).toEqual(['A']);
+  });
+});
+
+describe('an existing task', () => {
+  test('goes to the end of the phase that it moves to', async () => {
+    await openForm('A', [createTask({ title: 'A' }), createTask({ title: 'B', phase: 'admin' })]);
+
+    await press('Admin & After Care', 'radio');
+    await press('Save');
+
+    expect(getLabels('checkbox')).toEqual(['B', 'A']);
+  });
+
+  test.each([
+    ['Delete', 0],
+    ['Cancel', 1],
+  ])('after Delete task and "%s" leaves %i rows', async (dialogButton, rowCount) => {
+    const context = await openForm('A', [createTask({ title: 'A' })]);
+
+    await press('Delete task');
+    await pressDialogButton(context, dialogButton);
+
+    expect(readRows(context, 'tasks')).toHaveLength(rowCount);
+  });
+});

@@ -1,0 +1,88 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { personNamesByIdAtom } from '@/atoms/people';
+import { nextStepAtom, tasksAtom } from '@/atoms/tasks';
+import { PillButton } from '@/components/buttons/PillButton';
+import { TaskFields } from '@/components/checklist/TaskFields';
+import { TaskGuidance } from '@/components/checklist/TaskGuidance';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { AppText } from '@/components/text/AppText';
+import { findTaskTemplate } from '@/content/tasks';
+import { useTaskAction } from '@/hooks/checklist/useTaskAction';
+import { useTaskWrites } from '@/hooks/checklist/useTaskWrites';
+import { useAction } from '@/hooks/useAction';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useFormModal } from '@/hooks/useFormModal';
+import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
+import {
+  getEmptyTaskFormValues,
+  getTaskFormValues,
+  taskFormSchema,
+} from '@/lib/checklist/taskForm';
+import type { ScreenProps } from '@/lib/types/routes';
+
+export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
+  const { addTask, editTask, deleteTask } = useTaskWrites();
+  const { askConfirmation } = useDialogs();
+  const task = useRecordSnapshot(tasksAtom, route.params.taskId);
+  const personNamesById = useAtomValue(personNamesByIdAtom);
+  const currentPhase = useAtomValue(nextStepAtom)?.phase ?? 'immediate';
+
+  const form = useForm({
+    resolver: valibotResolver(taskFormSchema),
+    defaultValues: task
+      ? getTaskFormValues(task, personNamesById.get(task.assigneeId))
+      : getEmptyTaskFormValues(currentPhase),
+  });
+  const { handleSave, saveAndNavigate, closeForm } = useFormModal(form, (details) =>
+    task ? editTask(task.id, details) : addTask(details),
+  );
+
+  const template = findTaskTemplate(task?.templateKey ?? null);
+
+  const handleTaskAction = useTaskAction(saveAndNavigate);
+
+  const handleDelete = useAction('This task could not be deleted', async () => {
+    if (!task) return;
+    const isConfirmed = await askConfirmation({
+      title: 'Delete this task?',
+      message: task.notes === null ? undefined : 'Your notes on it will be deleted too.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteTask(task);
+    closeForm();
+  });
+
+  function handleMarkDone(): Promise<void> {
+    form.setValue('done', true, { shouldDirty: true });
+    return handleSave();
+  }
+
+  return (
+    <ScrollScreen variant="modal" title={task ? 'Task' : 'New task'} onSave={handleSave}>
+      {task && template && (
+        <>
+          <AppText role="heading" variant="title">
+            {task.title}
+          </AppText>
+          <TaskGuidance template={template} onAction={handleTaskAction} />
+          {!task.done && <PillButton icon="checkmark" label="Mark done" onPress={handleMarkDone} />}
+        </>
+      )}
+      <TaskFields control={form.control} isNewTask={!task} />
+      {task && (
+        <PillButton
+          variant="danger"
+          icon="trash-outline"
+          label="Delete task"
+          onPress={handleDelete}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
