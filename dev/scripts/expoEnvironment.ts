@@ -1,0 +1,6 @@
+/** Keeps the Expo CLI off the network: no account, telemetry, download or LAN advertisement. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

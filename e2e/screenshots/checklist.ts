@@ -1,0 +1,32 @@
+import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
+
+test('first run and the 988 sheet', async ({ app }) => {
+  await app.open();
+  await app.press('Someone has died', 'radio');
+  await app.saveScreenshot('first-run');
+  await app.press('988 crisis line');
+  await app.saveScreenshot('crisis');
+});
+
+test('dashboard and task', async ({ app }) => {
+  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.openTab('Home');
+  await app.saveScreenshot('dashboard');
+  await app.press(/^Next step/);
+  await app.saveScreenshot('task');
+  await app.press(/^Assigned to/);
+  await app.saveScreenshot('task-assignee');
+});
+
+test('checklist', async ({ app }) => {
+  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.openTab('Checklist');
+  await app.saveScreenshot('checklist');
+  await app.press('Checklist options');
+  await app.saveScreenshot('checklist-menu');
+  await app.press('Reorder tasks');
+  await app.saveScreenshot('checklist-reorder');
+  await app.press('Finish reordering');
+  await app.press('Add task');
+  await app.saveScreenshot('task-new');
+});

@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import path from 'node:path';
+
+import { expect, test as baseTest } from '@playwright/test';
+import express from 'express';
+
+const REPOSITORY_ROOT = path.join(__dirname, '../..');
+
+function createAppDriver(page, previewUrl, colorScheme) {
+  async function press(name, role = 'button') {
+    await page.getByRole(role, { name, exact: true }).last().click();
+  }
+
+  return {
+    press,
+    /** `query` holds the preview's query parameters, such as `{ sample: 'typical' }`. */
+    open: (query = {}) => page.goto(`${previewUrl}/?${new URLSearchParams(query)}`),
+    openTab: (name) => press(name, 'tab'),
+    fillField: (name, text) => page.getByLabel(name, { exact: true }).last().fill(text),
+    pressDialogButton: (name) =>
+      page.getByRole('alertdialog').getByRole('button', { name }).click(),
+    /** Presses the button that opens a picker, and picks `{ name, mimeType, buffer }` files. */
+    async pickFiles(buttonName, files) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        press(buttonName),
+      ]);
+      await fileChooser.setFiles(files);
+    },
+    async saveScreenshot(name) {
+      // Lists render their rows in batches, and images decode after they mount.
+      await page.waitForTimeout(400);
+      await page.screenshot({
+        path: path.join(REPOSITORY_ROOT, 'screenshots', `${name}-${colorScheme}.png`),
+      });
+    },
+  };
+}
+
+/** The sample plan that the screenshots show. */
+export const SCREENSHOT_SAMPLE = process.env.SCREENSHOT_SAMPLE ?? 'typical';
+
+/** Adds the `app` fixture, which drives dist/preview and fails the test on an uncaught error. */
+export const test = baseTest.extend({
+  app: async ({ page, colorScheme }, provideFixture) => {
+    const server = express()
+      .use(express.static(path.join(REPOSITORY_ROOT, 'dist/preview')))
+      .listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+
+    await provideFixture(
+      createAppDriver(page, `http://127.0.0.1:${server.address().port}`, colorScheme),
+    );
+
+    server.close();
+    expect(pageErrors).toEqual([]);
+  },
+});
