@@ -9,6 +9,8 @@ import { BudgetCard } from '@/components/dashboard/BudgetCard';
 import { NextStepCard } from '@/components/dashboard/NextStepCard';
 import { ProgressSummary } from '@/components/dashboard/ProgressSummary';
 import { SectionTiles } from '@/components/dashboard/SectionTiles';
+import { ButtonRow } from '@/components/form/ButtonRow';
+import { RowGroup } from '@/components/form/RowGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AppText } from '@/components/text/AppText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -41,6 +43,13 @@ export function DashboardScreen(): ReactNode {
       )}
       <BudgetCard />
       <SectionTiles />
+      <RowGroup>
+        <ButtonRow
+          icon="heart-outline"
+          label="Wishes and key facts"
+          onPress={() => navigation.navigate('Wishes')}
+        />
+      </RowGroup>
     </ScrollScreen>
   );
 }
