@@ -1,0 +1,50 @@
+import type { PrivateDirectory } from '@/lib/files/privatePaths';
+
+import type { ServiceContext } from '../ServiceContext';
+import { deletePrivateFiles } from './deleteFiles';
+import { uncommittedPaths } from './uncommittedPaths';
+
+/** Both functions return a generated path, relative to the private directory, to store in a row. */
+export type FileStaging = {
+  copyFile(
+    directory: PrivateDirectory,
+    source: { uri: string; extension: string },
+  ): Promise<string>;
+  /** For a file that the caller writes itself. `extension` is lowercase ASCII with no dot. */
+  reservePath(directory: PrivateDirectory, extension: string): string;
+};
+
+/**
+ * Runs `stageAndCommit`, which stages files and then, as its last step, runs one transaction.
+ * If it fails, the staged files are deleted, so no row lacks its file and no file lacks its row.
+ */
+export async function commitWithFiles<Result>(
+  context: ServiceContext,
+  stageAndCommit: (staging: FileStaging) => Promise<Result>,
+): Promise<Result> {
+  const { files, generateId } = context.platform;
+  const stagedPaths: string[] = [];
+
+  const staging: FileStaging = {
+    reservePath(directory, extension) {
+      const path = `${directory}/${generateId()}.${extension}`;
+      stagedPaths.push(path);
+      uncommittedPaths.add(path);
+      return path;
+    },
+    async copyFile(directory, { uri, extension }) {
+      const path = staging.reservePath(directory, extension);
+      await files.copyFile(uri, files.getPrivateUri(path));
+      return path;
+    },
+  };
+
+  try {
+    return await stageAndCommit(staging);
+  } catch (error) {
+    await deletePrivateFiles(context, stagedPaths);
+    throw error;
+  } finally {
+    for (const path of stagedPaths) uncommittedPaths.delete(path);
+  }
+}
