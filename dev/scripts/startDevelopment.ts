@@ -1,5 +1,6 @@
+import { networkInterfaces } from 'node:os';
+
 import concurrently from 'concurrently';
-import { lanNetworkSync } from 'lan-network';
 
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
@@ -7,7 +8,14 @@ const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const SHARE_PORT = 8787;
 
-const lanAddress = lanNetworkSync().address;
+function findLanAddress(): string | undefined {
+  return Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+}
+
+// Expo's own variable overrides the address on a machine that has several networks.
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress() ?? 'localhost';
 
 console.log(`
 Rosemary is starting. Press Ctrl-C to stop.
@@ -23,7 +31,11 @@ const { result } = concurrently(
     {
       name: 'phone',
       command: `expo start --dev-client --port ${PHONE_PORT}`,
-      env: { ...EXPO_ENVIRONMENT, SHARE_API_URL: `http://${lanAddress}:${SHARE_PORT}` },
+      env: {
+        ...EXPO_ENVIRONMENT,
+        REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+        SHARE_API_URL: `http://${lanAddress}:${SHARE_PORT}`,
+      },
     },
     {
       name: 'preview',
