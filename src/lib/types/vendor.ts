@@ -28,3 +28,6 @@ export type Vendor = {
   createdAt: Instant;
   updatedAt: Instant;
 };
+
+/** The fields that the user edits. */
+export type VendorDetails = Omit<Vendor, 'id' | 'planId' | 'createdAt' | 'updatedAt'>;
