@@ -7,7 +7,7 @@ export const QUOTE_KINDS = [
   'burial_with_service',
 ] as const;
 
-export const QUOTE_ITEM_STATUSES = ['priced', 'included', 'not_asked'] as const;
+export const QUOTE_ITEM_STATUSES = ['priced', 'included', 'declined', 'not_asked'] as const;
 
 export type QuoteKind = (typeof QUOTE_KINDS)[number];
 export type QuoteItemStatus = (typeof QUOTE_ITEM_STATUSES)[number];
@@ -21,6 +21,8 @@ export type Quote = {
   /** True when the vendor said that a casket must be bought. */
   requiresCasket: boolean;
   notes: string | null;
+  /** When an edit last changed the total. Choosing the quote resets it to null. */
+  totalChangedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
 };
@@ -33,7 +35,12 @@ export type QuoteItem = {
   itemKey: string | null;
   customLabel: string | null;
   status: QuoteItemStatus;
-  /** Set only when `status` is `priced`. */
+  /** Set only when `status` is `priced`. Zero means that the item is free. */
   amountMinorUnits: number | null;
+  /**
+   * The `itemKey` whose price covers an `included` item. Null stands for the package price or,
+   * in a quote without one, the price of the kind's base item.
+   */
+  includedInKey: string | null;
   position: number;
 };

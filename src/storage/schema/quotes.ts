@@ -18,6 +18,7 @@ export const quotes = sqliteTable(
     packagePriceMinorUnits: integer('package_price_minor_units'),
     requiresCasket: integer('requires_casket', { mode: 'boolean' }).notNull(),
     notes: text('notes'),
+    totalChangedAt: text('total_changed_at'),
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
   },
@@ -36,6 +37,7 @@ export const quoteItems = sqliteTable(
     customLabel: text('custom_label'),
     status: text('status', { enum: QUOTE_ITEM_STATUSES }).notNull(),
     amountMinorUnits: integer('amount_minor_units'),
+    includedInKey: text('included_in_key'),
     position: integer('position').notNull(),
   },
   (table) => [
