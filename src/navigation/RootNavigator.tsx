@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
 import { activePlanIdAtom } from '@/atoms/plan';
+import { useRevokeRetries } from '@/hooks/shareLinks/useRevokeRetries';
 import { useClockTicks } from '@/hooks/useClockTicks';
 import type { StackParamList } from '@/lib/types/routes';
 import { TaskEditScreen } from '@/screens/checklist/TaskEditScreen';
@@ -16,6 +17,7 @@ import { DOCUMENT_ROUTES } from './routes/documentRoutes';
 import { EXPENSE_ROUTES } from './routes/expenseRoutes';
 import { EXPORT_ROUTES } from './routes/exportRoutes';
 import { GUIDANCE_ROUTES } from './routes/guidanceRoutes';
+import { LINK_ROUTES } from './routes/linkRoutes';
 import { SETTINGS_ROUTES } from './routes/settingsRoutes';
 import { VENDOR_ROUTES } from './routes/vendorRoutes';
 import type { StackRoutes } from './StackRoutes';
@@ -37,6 +39,7 @@ const PLAN_ROUTES: StackRoutes = {
   ...DOCUMENT_ROUTES,
   ...GUIDANCE_ROUTES,
   ...SETTINGS_ROUTES,
+  ...LINK_ROUTES,
   ...BACKUP_ROUTES,
   ...EXPORT_ROUTES,
 };
@@ -47,6 +50,7 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
 
   useClockTicks();
+  useRevokeRetries();
 
   const routes = planId === null ? FIRST_RUN_ROUTES : PLAN_ROUTES;
 

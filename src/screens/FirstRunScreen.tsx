@@ -8,13 +8,16 @@ import { todayAtom } from '@/atoms/clock';
 import { PillButton } from '@/components/buttons/PillButton';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { NewPlanFields } from '@/components/plans/NewPlanFields';
+import { WaitingLinksNotice } from '@/components/shareLinks/WaitingLinksNotice';
 import { SprigMark } from '@/components/SprigMark';
 import { AppText } from '@/components/text/AppText';
 import { useStartPlan } from '@/hooks/plans/useStartPlan';
 import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { createNewPlanSchema, EMPTY_NEW_PLAN } from '@/lib/plans/planForm';
 
 export function FirstRunScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const startPlan = useStartPlan();
   const today = useAtomValue(todayAtom);
   const form = useForm({
@@ -26,6 +29,7 @@ export function FirstRunScreen(): ReactNode {
 
   return (
     <ScrollScreen variant="root">
+      <WaitingLinksNotice />
       <SprigMark />
       <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
         We’ll take this one step at a time
@@ -34,8 +38,9 @@ export function FirstRunScreen(): ReactNode {
         Rosemary keeps your steps, costs, contacts and papers together. No account is needed.
       </AppText>
       <NewPlanFields control={form.control} />
-      <View className="grow justify-end">
+      <View className="grow justify-end gap-1">
         <PillButton label="Continue" onPress={handleContinue} />
+        <PillButton variant="plain" label="Restore from a backup" onPress={() => navigation.navigate('Restore')} />
       </View>
     </ScrollScreen>
   );

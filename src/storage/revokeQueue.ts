@@ -1,4 +1,4 @@
-import { and, asc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Instant } from '@/lib/types/common';
 import type { Database } from '@/platform/PlatformAdapters';
@@ -34,9 +34,13 @@ export function queuePlanLinks(context: QueueContext, planId: string): void {
   queueActiveLinks(context, eq(documents.planId, planId));
 }
 
-/** Returns the queued remote paths, oldest first. */
+export function queueAllLinks(context: QueueContext): void {
+  queueActiveLinks(context);
+}
+
+/** Returns the newest entry first, so that entries that keep timing out do not delay it. */
 export function listQueuedRemotePaths(database: Database): string[] {
-  const rows = database.select().from(revokeQueue).orderBy(asc(revokeQueue.queuedAt)).all();
+  const rows = database.select().from(revokeQueue).orderBy(desc(revokeQueue.queuedAt)).all();
   return rows.map((row) => row.remotePath);
 }
 

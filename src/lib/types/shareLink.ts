@@ -14,3 +14,12 @@ export type ShareLink = {
   expiresAt: Instant | null;
   createdAt: Instant;
 };
+
+/** A link that is queued for revocation keeps the status `active` until the server confirms. */
+export type TrackedShareLink = ShareLink & { isRevokeQueued: boolean };
+
+/** `documentTitle` is null when the document is not in the active plan. */
+export type ListedShareLink = TrackedShareLink & { documentTitle: string | null };
+
+/** The stored status, or one of the two states that are derived from an `active` link. */
+export type ShareLinkState = ShareLinkStatus | 'expired' | 'revoke_queued';
