@@ -42,7 +42,7 @@ export function createDocumentLinkAtom(documentId: string): Atom<TrackedShareLin
 /** Outlives the screens, so leaving one or switching plans neither loses nor repeats an upload. */
 export const uploadsByDocumentIdAtom = atom<Record<string, Upload | null>>({});
 
-/** Resolves with the new link's URL, or null after a failure or while an upload already runs. */
+/** Resolves with the result of `createShareLink`, or null when `document` is already uploading. */
 export const uploadDocumentAtom = atom(null, async (get, set, document: StoredDocument) => {
   if (get(uploadsByDocumentIdAtom)[document.id]?.status === 'running') return null;
   const controller = new AbortController();
@@ -62,10 +62,15 @@ export const uploadDocumentAtom = atom(null, async (get, set, document: StoredDo
       signal: controller.signal,
       onProgress: setProgress,
     });
-    if (result.ok) return result.url;
-    message = LINK_FAILURE_MESSAGES[result.reason];
-    return null;
+    if (!result.ok) message = LINK_FAILURE_MESSAGES[result.reason];
+    return result;
   } finally {
     setUpload(message && { status: 'failed', message });
   }
+});
+
+export const dismissUploadFailureAtom = atom(null, (get, set, documentId: string) => {
+  const uploads = get(uploadsByDocumentIdAtom);
+  if (uploads[documentId]?.status !== 'failed') return;
+  set(uploadsByDocumentIdAtom, { ...uploads, [documentId]: null });
 });

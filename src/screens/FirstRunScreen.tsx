@@ -40,7 +40,11 @@ export function FirstRunScreen(): ReactNode {
       <NewPlanFields control={form.control} />
       <View className="grow justify-end gap-1">
         <PillButton label="Continue" onPress={handleContinue} />
-        <PillButton variant="plain" label="Restore from a backup" onPress={() => navigation.navigate('Restore')} />
+        <PillButton
+          variant="plain"
+          label="Restore from a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </View>
     </ScrollScreen>
   );

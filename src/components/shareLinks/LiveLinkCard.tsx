@@ -29,7 +29,8 @@ export function LiveLinkCard({ link }: LiveLinkCardProps): ReactNode {
   const { url } = link;
 
   if (url === null) return null;
-  if (isRevoking) return <Notice tone="info" title="Revoking. The link works until this is done." />;
+  if (isRevoking)
+    return <Notice tone="info" title="Revoking. The link works until this is done." />;
   if (link.isRevokeQueued) return <RevokeRetryNotice title="This link still works" />;
 
   return (
@@ -40,9 +41,25 @@ export function LiveLinkCard({ link }: LiveLinkCardProps): ReactNode {
           {url}
         </AppText>
       </View>
-      <ButtonRow icon="copy-outline" label="Copy link" hasChevron={false} onPress={() => copyLink(url)} />
-      <ButtonRow icon="paper-plane-outline" label="Send link" hasChevron={false} onPress={() => sendLink(url)} />
-      <ButtonRow icon="unlink-outline" label="Revoke link" isDestructive hasChevron={false} onPress={revokeLink} />
+      <ButtonRow
+        icon="copy-outline"
+        label="Copy link"
+        hasChevron={false}
+        onPress={() => copyLink(url)}
+      />
+      <ButtonRow
+        icon="paper-plane-outline"
+        label="Send link"
+        hasChevron={false}
+        onPress={() => sendLink(url)}
+      />
+      <ButtonRow
+        icon="unlink-outline"
+        label="Revoke link"
+        isDestructive
+        hasChevron={false}
+        onPress={revokeLink}
+      />
     </RowGroup>
   );
 }

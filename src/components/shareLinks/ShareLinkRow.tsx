@@ -28,7 +28,11 @@ export const ShareLinkRow = memo(function ShareLinkRow({ link }: ShareLinkRowPro
         <AppText variant="secondary">{link.isRevokeQueued ? 'Still works' : expiryLabel}</AppText>
       </View>
       {link.isRevokeQueued ? (
-        <InfoChip icon="time-outline" color="warning" label={isRevoking ? 'Revoking' : 'Waiting to revoke'} />
+        <InfoChip
+          icon="time-outline"
+          color="warning"
+          label={isRevoking ? 'Revoking' : 'Waiting to revoke'}
+        />
       ) : (
         <Touchable
           aria-label={`Revoke link, ${title}`}

@@ -33,7 +33,11 @@ export function ShareLinkSection({ document }: ShareLinkSectionProps): ReactNode
       );
     }
     return (
-      <CreateLinkCard linkState={linkState} failureMessage={upload?.message} onCreate={createLink} />
+      <CreateLinkCard
+        linkState={linkState}
+        failureMessage={upload?.message}
+        onCreate={createLink}
+      />
     );
   }
 

@@ -1,9 +1,10 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { nowAtom } from '@/atoms/clock';
 import {
   createDocumentLinkAtom,
+  dismissUploadFailureAtom,
   type Upload,
   uploadDocumentAtom,
   uploadsByDocumentIdAtom,
@@ -29,16 +30,25 @@ export function useShareLink(document: StoredDocument): DocumentShareLink {
   const showToast = useToast();
   const copyLink = useCopyLink();
   const uploadDocument = useSetAtom(uploadDocumentAtom);
+  const dismissUploadFailure = useSetAtom(dismissUploadFailureAtom);
   const uploads = useAtomValue(uploadsByDocumentIdAtom);
   const link = useAtomValue(useMemo(() => createDocumentLinkAtom(document.id), [document.id]));
   const now = useAtomValue(nowAtom);
 
+  useEffect(() => () => dismissUploadFailure(document.id), [dismissUploadFailure, document.id]);
+
   const createLink = useAction('The link could not be created', async () => {
-    const url = await uploadDocument(document);
-    if (url === null) return;
-    // On another screen the user may have copied something else, and would paste this by mistake.
-    if (navigation.isFocused()) await copyLink(url);
-    else showToast('Your link is ready. Open the document to copy it.');
+    const result = await uploadDocument(document);
+    if (result === null) return;
+
+    if (navigation.isFocused()) {
+      if (result.ok) await copyLink(result.url);
+    } else if (result.ok) {
+      // The user may have copied something else since, and would paste the link by mistake.
+      showToast('Your link is ready. Open the document to copy it.');
+    } else if (result.reason !== 'cancelled') {
+      showToast('Your link was not created. Open the document to try again.');
+    }
   });
 
   return {

@@ -53,7 +53,12 @@ export function EraseDataScreen(): ReactNode {
           autoCorrect={false}
         />
       </RowGroup>
-      <PillButton variant="danger" icon="trash-outline" label="Erase everything" onPress={handleErase} />
+      <PillButton
+        variant="danger"
+        icon="trash-outline"
+        label="Erase everything"
+        onPress={handleErase}
+      />
     </ScrollScreen>
   );
 }

@@ -26,7 +26,9 @@ function recordFailure(
 ): CreateLinkResult {
   if (reason === 'offline' || reason === 'cancelled') return { ok: false, reason };
   try {
-    writeToPlan(context, document.planId, (write) => saveShareLink(write, document.id, FAILED_LINK));
+    writeToPlan(context, document.planId, (write) =>
+      saveShareLink(write, document.id, FAILED_LINK),
+    );
     return { ok: false, reason };
   } catch {
     return { ok: false, reason: 'write_failed' };
