@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   '@expo',
   'nativewind',
   'standard-navigation',
+  '@zip.js',
 ];
 
 const baseProject = {
@@ -20,8 +21,11 @@ const baseProject = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@tests/(.*)$': '<rootDir>/tests/$1',
+    // The package exports this entry point for `import` only, and Jest resolves with `require`.
+    '^@zip.js/zip.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
 };
 
@@ -34,7 +38,6 @@ function createPhoneProject(platform, timeZone) {
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['<rootDir>/**/*.test.tsx', `${NATIVE_ADAPTER_TESTS}**/*.test.ts`],
     testEnvironmentOptions: { timeZone, customExportConditions: ['require', 'react-native'] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/restrictIntlToHermes.ts',
       '<rootDir>/tests/support/mockNativeLibraries.ts',
