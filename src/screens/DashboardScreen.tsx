@@ -6,6 +6,7 @@ import { nextStepAtom, overallProgressAtom } from '@/atoms/tasks';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { BudgetCard } from '@/components/dashboard/BudgetCard';
+import { DashboardPrompt } from '@/components/dashboard/DashboardPrompt';
 import { NextStepCard } from '@/components/dashboard/NextStepCard';
 import { ProgressSummary } from '@/components/dashboard/ProgressSummary';
 import { SectionTiles } from '@/components/dashboard/SectionTiles';
@@ -41,6 +42,7 @@ export function DashboardScreen(): ReactNode {
       {!hasTasks && (
         <PillButton label="Add a task" onPress={() => navigation.navigate('TaskEdit', {})} />
       )}
+      <DashboardPrompt />
       <BudgetCard />
       <SectionTiles />
       <RowGroup>

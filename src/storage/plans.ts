@@ -1,9 +1,9 @@
-import { asc, eq, isNull } from 'drizzle-orm';
+import { asc, count, eq, isNull } from 'drizzle-orm';
 
 import type { Plan } from '@/lib/types/plan';
 import type { Database } from '@/platform/PlatformAdapters';
 
-import { activePlan, plans } from './schema';
+import { activePlan, plans, vendors } from './schema';
 
 /** Returns the plan that the app shows: the activated one, or the oldest when none is. */
 export function findActivePlan(database: Database): Plan | null {
@@ -15,6 +15,24 @@ export function findActivePlan(database: Database): Plan | null {
     .limit(1)
     .all();
   return row?.plan ?? null;
+}
+
+/** Returns every plan, oldest first. */
+export function listPlans(database: Database): Plan[] {
+  return database.select().from(plans).orderBy(asc(plans.createdAt)).all();
+}
+
+/** Returns the plans that have at least one vendor, oldest first. */
+export function listPlansWithVendors(
+  database: Database,
+): { id: string; name: string; vendorCount: number }[] {
+  return database
+    .select({ id: plans.id, name: plans.name, vendorCount: count() })
+    .from(plans)
+    .innerJoin(vendors, eq(vendors.planId, plans.id))
+    .groupBy(plans.id)
+    .orderBy(asc(plans.createdAt))
+    .all();
 }
 
 export function getPlan(database: Database, planId: string): Plan {

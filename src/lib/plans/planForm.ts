@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { lineSchema } from '@/lib/forms/fieldSchemas';
+import { lineSchema, optionalLineSchema } from '@/lib/forms/fieldSchemas';
 import type { CalendarDate } from '@/lib/types/common';
 import type { Plan } from '@/lib/types/plan';
 
@@ -10,12 +10,12 @@ export type NewPlanValues = Pick<Plan, 'name' | 'planningAhead' | 'dateOfDeath'>
 
 export const EMPTY_NEW_PLAN: NewPlanValues = { name: '', planningAhead: false, dateOfDeath: null };
 
-export const planNameSchema = v.pipe(
+const planNameSchema = v.pipe(
   lineSchema,
   v.transform((name) => name || DEFAULT_PLAN_NAME),
 );
 
-export function createDateOfDeathSchema(today: CalendarDate): v.GenericSchema<CalendarDate | null> {
+function createDateOfDeathSchema(today: CalendarDate): v.GenericSchema<CalendarDate | null> {
   return v.nullable(
     v.pipe(v.string(), v.maxValue(today, 'The date of death cannot be in the future.')),
   );
@@ -30,4 +30,36 @@ export function createNewPlanSchema(today: CalendarDate): v.GenericSchema<NewPla
     }),
     v.transform((values) => (values.planningAhead ? { ...values, dateOfDeath: null } : values)),
   );
+}
+
+export type PlanDetails = NewPlanValues & Pick<Plan, 'deceasedName' | 'serviceDate'>;
+export type PlanFormValues = Omit<PlanDetails, 'deceasedName'> & { deceasedName: string };
+
+export const EARLY_SERVICE_DATE_ERROR = 'The service cannot be before the date of death.';
+
+export function isServiceDateValid({
+  dateOfDeath,
+  serviceDate,
+}: Pick<Plan, 'dateOfDeath' | 'serviceDate'>): boolean {
+  return dateOfDeath === null || serviceDate === null || serviceDate >= dateOfDeath;
+}
+
+export function createPlanDetailsSchema(
+  today: CalendarDate,
+): v.GenericSchema<PlanFormValues, PlanDetails> {
+  return v.pipe(
+    v.intersect([
+      createNewPlanSchema(today),
+      v.object({ deceasedName: optionalLineSchema, serviceDate: v.nullable(v.string()) }),
+    ]),
+    v.forward(
+      v.check((details) => isServiceDateValid(details), EARLY_SERVICE_DATE_ERROR),
+      ['serviceDate'],
+    ),
+  );
+}
+
+export function getPlanFormValues(plan: Plan): PlanFormValues {
+  const { name, deceasedName, planningAhead, dateOfDeath, serviceDate } = plan;
+  return { name, deceasedName: deceasedName ?? '', planningAhead, dateOfDeath, serviceDate };
 }

@@ -1,0 +1,37 @@
+import { useDialogs } from '@/hooks/useDialogs';
+import { useServiceContext } from '@/hooks/useServiceContext';
+import type { Plan } from '@/lib/types/plan';
+import { deletePlan } from '@/services/plans/deletePlan';
+import { activatePlan, updatePlan } from '@/storage/plans';
+
+type PlanActions = {
+  switchToPlan(): void;
+  renamePlan(name: string): void;
+  confirmAndDeletePlan(): Promise<void>;
+};
+
+/** The actions on any plan, active or not. */
+export function usePlanActions(plan: Plan): PlanActions {
+  const serviceContext = useServiceContext();
+  const { askConfirmation } = useDialogs();
+
+  const { runTransaction } = serviceContext;
+
+  async function confirmAndDeletePlan(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: `Delete “${plan.name}”?`,
+      message:
+        'Its checklist, wishes, expenses, payments, vendors, quotes and documents will be deleted from this phone, and its share links revoked. This cannot be undone.',
+      confirmLabel: 'Delete plan',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletePlan(serviceContext, plan.id);
+  }
+
+  return {
+    switchToPlan: () => runTransaction((database) => activatePlan(database, plan.id)),
+    renamePlan: (name) => runTransaction((database) => updatePlan(database, plan.id, { name })),
+    confirmAndDeletePlan,
+  };
+}

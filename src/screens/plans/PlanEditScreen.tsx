@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { RowGroup } from '@/components/form/RowGroup';
+import { SwitchField } from '@/components/form/SwitchField';
+import { TextField } from '@/components/form/TextField';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { PlanDateFields } from '@/components/plans/PlanDateFields';
+import { usePlanDetailsForm } from '@/hooks/plans/usePlanDetailsForm';
+
+export function PlanEditScreen(): ReactNode {
+  const { control, handleSave } = usePlanDetailsForm();
+  const isPlanningAhead = useWatch({ control, name: 'planningAhead' });
+
+  return (
+    <ScrollScreen variant="modal" title="Plan details" onSave={handleSave}>
+      <RowGroup>
+        <TextField
+          control={control}
+          name="name"
+          icon="bookmark-outline"
+          label="Plan name"
+          placeholder="My plan"
+        />
+        <TextField
+          control={control}
+          name="deceasedName"
+          icon="person-outline"
+          label="Person’s name"
+          placeholder="Optional"
+          autoCapitalize="words"
+        />
+      </RowGroup>
+      <RowGroup footer="Planning ahead has its own steps, with no due dates. If you switch, the tasks you finished, edited or added stay.">
+        <SwitchField
+          control={control}
+          name="planningAhead"
+          icon="leaf-outline"
+          label="Planning ahead"
+        />
+      </RowGroup>
+      {!isPlanningAhead && <PlanDateFields control={control} />}
+    </ScrollScreen>
+  );
+}
