@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 
 import { getBudgetStatus } from '@/lib/money/getBudgetStatus';
+import { getChartData } from '@/lib/money/getChartData';
 import { sumAmounts } from '@/lib/money/sumAmounts';
 import { listExpenses, sumExpensesByCategory } from '@/storage/expenses';
 import { listPayments } from '@/storage/payments';
@@ -22,6 +23,14 @@ export const ledgerAtom = createPlanQueryAtom(
 
 /** The expenses as `ExpenseRow` takes them, newest first. */
 export const ledgerEntriesAtom = atom((get) => get(ledgerAtom).entries);
+
+export const chartDataAtom = atom((get) =>
+  getChartData(
+    Object.fromEntries(
+      get(ledgerAtom).categoryTotals.map((total) => [total.category, total.amountMinorUnits]),
+    ),
+  ),
+);
 
 export const categoryTotalsAtom = createPlanQueryAtom(['expenses'], sumExpensesByCategory);
 

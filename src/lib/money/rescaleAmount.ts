@@ -1,4 +1,5 @@
 import { getCurrencyExponent } from './currencies';
+import { sumAmounts } from './sumAmounts';
 
 /**
  * Returns the minor units of `toCurrency` that have the same major-unit value, with no exchange
@@ -13,4 +14,34 @@ export function rescaleAmount(
   return exponentChange >= 0
     ? amountMinorUnits * 10 ** exponentChange
     : Math.round(amountMinorUnits / 10 ** -exponentChange);
+}
+
+/**
+ * Rescales the parts of one total by the largest remainder method, so that they add up to the
+ * rescaled total. A part that needs no rounding keeps its value. A tie goes to the lower index.
+ */
+export function rescaleParts(
+  partsMinorUnits: readonly number[],
+  fromCurrency: string,
+  toCurrency: string,
+): number[] {
+  const exponentChange = getCurrencyExponent(toCurrency) - getCurrencyExponent(fromCurrency);
+  if (exponentChange >= 0) return partsMinorUnits.map((part) => part * 10 ** exponentChange);
+
+  const divisor = 10 ** -exponentChange;
+  const remainders = partsMinorUnits.map((part, index) => ({
+    index,
+    amountMinorUnits: part % divisor,
+  }));
+  const roundedUpCount = Math.round(sumAmounts(remainders) / divisor);
+  const roundedUpIndexes = remainders
+    .sort(
+      (first, second) =>
+        second.amountMinorUnits - first.amountMinorUnits || first.index - second.index,
+    )
+    .slice(0, roundedUpCount)
+    .map(({ index }) => index);
+  return partsMinorUnits.map(
+    (part, index) => Math.floor(part / divisor) + (roundedUpIndexes.includes(index) ? 1 : 0),
+  );
 }

@@ -1,0 +1,49 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { vendorsAtom } from '@/atoms/vendors';
+import { ButtonRow } from '@/components/form/ButtonRow';
+import { OptionPicker } from '@/components/sheets/OptionPicker';
+import type { ExpenseForm } from '@/hooks/expenses/useExpenseForm';
+import { useSheet } from '@/hooks/useSheet';
+import { compareText } from '@/lib/text/compareText';
+
+const NO_PAYEE_OPTION = { value: null, label: 'Not set' };
+
+type PayeeFieldProps = {
+  control: ExpenseForm['control'];
+};
+
+/** Picks a vendor or takes a typed name. Setting one clears the other. */
+export function PayeeField({ control }: PayeeFieldProps): ReactNode {
+  const { value: payee, onChange } = useController({ control, name: 'payee' }).field;
+  const { isOpen, openSheet, closeSheet } = useSheet();
+  const vendors = useAtomValue(vendorsAtom);
+
+  const vendorOptions = vendors
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((first, second) => compareText(first.label, second.label));
+  const payeeName = vendors.find(({ id }) => id === payee.vendorId)?.name ?? payee.text;
+
+  return (
+    <>
+      <ButtonRow
+        icon="storefront-outline"
+        label="Payee"
+        value={payeeName || NO_PAYEE_OPTION.label}
+        onPress={openSheet}
+      />
+      <OptionPicker<string | null>
+        title="Payee"
+        isOpen={isOpen}
+        options={[NO_PAYEE_OPTION, ...vendorOptions]}
+        selectedValue={payee.text || payee.vendorId}
+        searchLabel="Type a name or find a vendor"
+        onSelect={(vendorId) => onChange({ vendorId, text: '' })}
+        onEnterText={(text) => onChange({ vendorId: null, text })}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

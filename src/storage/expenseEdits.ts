@@ -1,0 +1,67 @@
+import { and, eq, notInArray } from 'drizzle-orm';
+
+import type { ExpenseDetails, PaymentDetails } from '@/lib/expenses/expenseForm';
+import { sumAmounts } from '@/lib/money/sumAmounts';
+import type { Expense } from '@/lib/types/expense';
+
+import { insertExpense, updateExpense } from './expenses';
+import { insertPayment, updatePayment } from './payments';
+import { resolvePersonId } from './people';
+import { payments } from './schema';
+import type { WriteContext } from './WriteContext';
+
+type ExpenseEdit = {
+  /** Null adds an expense. */
+  expenseId: string | null;
+  columns: ExpenseDetails['columns'] & Pick<Expense, 'receiptPath'>;
+  payments: PaymentDetails[];
+};
+
+function replacePayments(
+  context: WriteContext,
+  expenseId: string,
+  newPayments: PaymentDetails[],
+): void {
+  const { database, planId, now, generateId } = context;
+  const keptIds = newPayments.map((payment) => payment.paymentId).filter((id) => id !== null);
+  database
+    .delete(payments)
+    .where(and(eq(payments.expenseId, expenseId), notInArray(payments.id, keptIds)))
+    .run();
+
+  for (const { paymentId, personName, amountMinorUnits, date } of newPayments) {
+    const columns = { personId: resolvePersonId(context, personName), amountMinorUnits, date };
+    if (paymentId === null) {
+      insertPayment(database, { ...columns, id: generateId(), planId, expenseId, createdAt: now });
+    } else {
+      updatePayment(database, paymentId, columns);
+    }
+  }
+}
+
+/** Adds or updates an expense, and makes `edit.payments` its only payments. */
+export function saveExpenseRows(context: WriteContext, edit: ExpenseEdit): void {
+  const { database, planId, now, generateId } = context;
+  const { expenseId, columns } = edit;
+  const paidMinorUnits = sumAmounts(edit.payments);
+  if (paidMinorUnits > columns.amountMinorUnits) {
+    throw new RangeError(
+      `payments add up to ${paidMinorUnits}, above amountMinorUnits ${columns.amountMinorUnits}`,
+    );
+  }
+
+  const id = expenseId ?? generateId();
+  if (expenseId === null) {
+    insertExpense(database, {
+      ...columns,
+      id,
+      planId,
+      quoteId: null,
+      createdAt: now,
+      updatedAt: now,
+    });
+  } else {
+    updateExpense(context, id, columns);
+  }
+  replacePayments(context, id, edit.payments);
+}
