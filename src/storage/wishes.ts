@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { CalendarDate } from '@/lib/types/common';
 import type { ChecklistChanges } from '@/lib/types/tailoring';
+import type { WishesDetails } from '@/lib/wishes/wishesForm';
 import type { WishValues } from '@/lib/wishes/wishTypes';
 import type { Database } from '@/platform/PlatformAdapters';
 
-import { updatePlan } from './plans';
+import { getPlan, updatePlan } from './plans';
 import { wishes } from './schema';
 import { syncTemplateTasks } from './tailoring';
 import type { WriteContext } from './WriteContext';
@@ -16,7 +16,7 @@ export function getWishValues(database: Database, planId: string): WishValues {
 }
 
 /** A null `value` deletes the field's row. */
-export function saveWish(context: WriteContext, fieldKey: string, value: string | null): void {
+function saveWish(context: WriteContext, fieldKey: string, value: string | null): void {
   const { database, planId, now: updatedAt } = context;
   database
     .delete(wishes)
@@ -25,11 +25,18 @@ export function saveWish(context: WriteContext, fieldKey: string, value: string 
   if (value !== null) database.insert(wishes).values({ planId, fieldKey, value, updatedAt }).run();
 }
 
-/** Sets `Plan.serviceDate` and moves the due dates that count from it. */
-export function saveServiceDate(
+/** Writes the fields that differ. Returns the checklist's changes if the service date changed. */
+export function saveWishes(
   context: WriteContext,
-  serviceDate: CalendarDate | null,
-): ChecklistChanges {
-  updatePlan(context.database, context.planId, { serviceDate });
+  { values, serviceDate }: WishesDetails,
+): ChecklistChanges | null {
+  const { database, planId } = context;
+  const storedValues = getWishValues(database, planId);
+  for (const [fieldKey, value] of Object.entries(values)) {
+    if (value !== (storedValues[fieldKey] ?? null)) saveWish(context, fieldKey, value);
+  }
+
+  if (serviceDate === getPlan(database, planId).serviceDate) return null;
+  updatePlan(database, planId, { serviceDate });
   return syncTemplateTasks(context);
 }
