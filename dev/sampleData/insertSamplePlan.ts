@@ -4,6 +4,7 @@ import { openServiceContext } from '@/services/ServiceContext';
 import { writeToPlan } from '@/services/writeToPlan';
 import { startPlan } from '@/storage/startPlan';
 
+import { insertSampleDocuments } from './insertSampleDocuments';
 import { insertSampleExpenses } from './insertSampleExpenses';
 import { insertSampleTasks } from './insertSampleTasks';
 import { insertSampleVendors } from './insertSampleVendors';
@@ -21,10 +22,11 @@ export async function insertSamplePlan(
 
   const serviceContext = await openServiceContext(platform, () => undefined);
   const planId = platform.generateId();
+  const isCrowded = sampleName === 'crowded';
 
   writeToPlan(serviceContext, planId, (writeContext) => {
     const today = toCalendarDate(writeContext.now);
-    const context = { ...writeContext, today, isCrowded: sampleName === 'crowded' };
+    const context = { ...writeContext, today, isCrowded };
     const name = getSampleName(context, 'Plan for Dad');
 
     startPlan(context, { name, planningAhead: false, dateOfDeath: addDays(today, -1) }, 'USD');
@@ -34,4 +36,6 @@ export async function insertSamplePlan(
     insertSampleVendors(context);
     insertSampleExpenses(context);
   });
+
+  if (sampleName !== 'empty') await insertSampleDocuments(serviceContext, planId, isCrowded);
 }

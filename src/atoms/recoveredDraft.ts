@@ -11,3 +11,6 @@ export type RecoveredDraft<FormState = unknown> = {
 
 /** The receipt draft found at launch, until its form has read it. */
 export const recoveredDraftAtom = atom<RecoveredDraft | null>(null);
+
+/** Outlives the navigators, which remount whenever the active plan changes. */
+export const hasLaunchRecoveryStartedAtom = atom(false);

@@ -4,7 +4,7 @@ import { normalizeLine } from '@/lib/text/normalizeLine';
 import { UserFacingError } from '@/lib/UserFacingError';
 
 /** Returns the subject of a sentence about the picked file `fileName`. */
-export function formatFileSubject(fileName: string | null): string {
+function formatFileSubject(fileName: string | null): string {
   const name = normalizeLine(fileName ?? '');
   return name === '' ? 'This file' : `“${name}”`;
 }
@@ -33,5 +33,11 @@ export function createOversizedFileError(
 ): UserFacingError {
   return new UserFacingError(
     `${formatFileSubject(fileName)} is ${formatFileSize(sizeBytes)}, and the limit is ${formatFileSize(MAX_FILE_SIZE_BYTES)}. Save a smaller copy or split it into parts.`,
+  );
+}
+
+export function createUnsavedFileError(fileName: string | null): UserFacingError {
+  return new UserFacingError(
+    `${formatFileSubject(fileName)} could not be saved. Check that your phone has free storage space, then try again.`,
   );
 }
