@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
 import { activePlanIdAtom } from '@/atoms/plan';
+import { useEraseRecovery } from '@/hooks/plans/useEraseRecovery';
 import { useRevokeRetries } from '@/hooks/shareLinks/useRevokeRetries';
 import { useClockTicks } from '@/hooks/useClockTicks';
 import type { StackParamList } from '@/lib/types/routes';
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactNode {
 
   useClockTicks();
   useRevokeRetries();
+  useEraseRecovery();
 
   const routes = planId === null ? FIRST_RUN_ROUTES : PLAN_ROUTES;
 

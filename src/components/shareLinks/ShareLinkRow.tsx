@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -46,4 +47,4 @@ export const ShareLinkRow = memo(function ShareLinkRow({ link }: ShareLinkRowPro
       )}
     </View>
   );
-});
+}, isDeepEqual);

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/lib/UserFacingError';
 import { eraseAllRows, vacuumDatabase } from '@/storage/eraseRows';
+import { findActivePlan } from '@/storage/plans';
 
 import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
 import type { ServiceContext } from '../ServiceContext';
@@ -8,12 +9,21 @@ import { processRevokeQueue } from '../shareLinks/processRevokeQueue';
 const INCOMPLETE_ERASE_MESSAGE =
   'Your plans are gone, but some files could not be cleared. Close Rosemary and open it again to finish.';
 
+/** Never rejects. Resolves false when a file could not be deleted. */
+async function deleteRemainingFiles(context: ServiceContext): Promise<boolean> {
+  const deletions = await Promise.allSettled([
+    deleteUnusedFiles(context),
+    context.platform.files.clearCache(),
+  ]);
+  return deletions.every(({ status }) => status === 'fulfilled');
+}
+
 /** Deletes every plan, file and cache, and starts revoking every link. */
 export async function eraseAllData(context: ServiceContext): Promise<void> {
-  const { clock, files } = context.platform;
-  context.runTransaction((database) => eraseAllRows(database, clock.getNow().toISOString()));
+  const now = context.platform.clock.getNow().toISOString();
+  context.runTransaction((database) => eraseAllRows(database, now));
 
-  const deletions = await Promise.allSettled([deleteUnusedFiles(context), files.clearCache()]);
+  const areFilesDeleted = await deleteRemainingFiles(context);
   void processRevokeQueue(context);
   try {
     vacuumDatabase(context.database);
@@ -21,7 +31,10 @@ export async function eraseAllData(context: ServiceContext): Promise<void> {
     // VACUUM needs free space. Without it, `secure_delete` has still zeroed the deleted rows.
   }
 
-  if (deletions.some(({ status }) => status === 'rejected')) {
-    throw new UserFacingError(INCOMPLETE_ERASE_MESSAGE);
-  }
+  if (!areFilesDeleted) throw new UserFacingError(INCOMPLETE_ERASE_MESSAGE);
+}
+
+/** When no plan exists, deletes the files that a failed or interrupted erase left behind. */
+export async function resumeInterruptedErase(context: ServiceContext): Promise<void> {
+  if (findActivePlan(context.database) === null) await deleteRemainingFiles(context);
 }
