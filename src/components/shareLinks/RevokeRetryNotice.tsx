@@ -17,7 +17,7 @@ export function RevokeRetryNotice({ title }: RevokeRetryNoticeProps): ReactNode 
       <Notice
         tone="warning"
         title={title}
-        detail="Revoking has not finished. Rosemary tries again each time you open it with an internet connection, so keep the app until then."
+        detail="Revoking has not finished. Rosemary tries again each time you open it while online. Keep the app until this message is gone."
       />
       <PillButton
         variant="plain"
