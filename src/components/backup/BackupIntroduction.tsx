@@ -1,0 +1,54 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { planAtom } from '@/atoms/plan';
+import { PillButton } from '@/components/buttons/PillButton';
+import { RowGroup } from '@/components/form/RowGroup';
+import { AppText } from '@/components/text/AppText';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { toCalendarDate } from '@/lib/dates/calendarDates';
+
+import { ExplanationRow } from './ExplanationRow';
+
+type BackupIntroductionProps = {
+  onStart(): void;
+};
+
+export function BackupIntroduction({ onStart }: BackupIntroductionProps): ReactNode {
+  const { name, lastBackupAt } = useAtomValue(planAtom);
+  const { formatDate } = useDateFormat();
+
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        Keep a copy somewhere safe
+      </AppText>
+      <AppText color="textSecondary">
+        If this phone is lost, only a backup can bring back “{name}”.
+      </AppText>
+      <RowGroup>
+        <ExplanationRow
+          icon="archive-outline"
+          text="One file holds the plan with its documents and receipts. Share links are left out."
+        />
+        <ExplanationRow
+          icon="laptop-outline"
+          text="Your family can open it on any computer, without Rosemary."
+        />
+        <ExplanationRow
+          icon="lock-open-outline"
+          text="Anyone with the file can read it. Send it only to people you trust."
+        />
+      </RowGroup>
+      <View className="grow justify-end gap-3">
+        <AppText variant="secondary" className="text-center">
+          {lastBackupAt === null
+            ? 'No backup has been saved yet'
+            : `Last saved: ${formatDate(toCalendarDate(lastBackupAt))}`}
+        </AppText>
+        <PillButton icon="share-outline" label="Back up this plan" onPress={onStart} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PillButton } from '@/components/buttons/PillButton';
+import { RowGroup } from '@/components/form/RowGroup';
+import { AppText } from '@/components/text/AppText';
+
+import { ExplanationRow } from './ExplanationRow';
+
+type RestoreIntroductionProps = {
+  onStart(): void;
+};
+
+export function RestoreIntroduction({ onStart }: RestoreIntroductionProps): ReactNode {
+  return (
+    <>
+      <AppText role="heading" variant="title">
+        Bring a plan to this phone
+      </AppText>
+      <AppText color="textSecondary">
+        Use a backup that you saved, or one that someone sent you.
+      </AppText>
+      <RowGroup>
+        <ExplanationRow
+          icon="search-outline"
+          text="Look for a ZIP file whose name starts with “Rosemary backup”. A renamed one works too."
+        />
+        <ExplanationRow
+          icon="mail-outline"
+          text="If it came by email or message, save it to your phone’s files first."
+        />
+        <ExplanationRow
+          icon="albums-outline"
+          text="It is added as a new plan. Nothing on this phone is replaced."
+        />
+      </RowGroup>
+      <View className="grow justify-end">
+        <PillButton icon="folder-outline" label="Choose a backup" onPress={onStart} />
+      </View>
+    </>
+  );
+}
