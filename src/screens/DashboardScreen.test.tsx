@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { TODAY } from '@tests/support/createTestPlatform';
-import { createExpense, createPlan, createTask } from '@tests/support/factories';
-import { launchApp } from '@tests/support/launchApp';
+import { createDocument, createExpense, createPlan, createTask } from '@tests/support/factories';
+import { launchApp, restartApp } from '@tests/support/launchApp';
 import { press, returnToForeground } from '@tests/support/userActions';
 
 const firstTask = createTask({ title: 'Tell the family' });
@@ -56,4 +56,39 @@ test('summarizes spending against the budget', async () => {
 
   const name = 'Budget, $4,100 of $5,000, 82%, Approaching budget';
   expect(screen.getByRole('button', { name })).toBeVisible();
+});
+
+test('a dismissed questions card stays hidden after a restart', async () => {
+  const context = await launchApp();
+
+  await press('No thanks');
+  await restartApp(context);
+
+  expect(screen.queryByText('Answer questions')).toBeNull();
+});
+
+test('shows one prompt at a time', async () => {
+  await launchApp({ documents: [createDocument()] });
+  expect(screen.queryByText('Answer questions')).toBeNull();
+
+  await press('Dismiss backup reminder');
+
+  expect(screen.queryByText('Back up now')).toBeNull();
+  expect(screen.getByText('Answer questions')).toBeVisible();
+});
+
+test('the backup reminder opens the backup screen', async () => {
+  await launchApp({ documents: [createDocument()] });
+
+  await press('This plan has no backup. Back up now');
+
+  expect(screen.getByRole('heading', { name: /^Back up/ })).toBeVisible();
+});
+
+test('"Wishes and key facts" opens the wishes', async () => {
+  await launchApp();
+
+  await press('Wishes and key facts');
+
+  expect(screen.getByRole('heading', { name: /^Wishes/ })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { useDialogs } from '@/hooks/useDialogs';
 import { useServiceContext } from '@/hooks/useServiceContext';
+import { useToast } from '@/hooks/useToast';
 import type { Plan } from '@/lib/types/plan';
 import { deletePlan } from '@/services/plans/deletePlan';
 import { activatePlan, updatePlan } from '@/storage/plans';
@@ -14,6 +15,7 @@ type PlanActions = {
 export function usePlanActions(plan: Plan): PlanActions {
   const serviceContext = useServiceContext();
   const { askConfirmation } = useDialogs();
+  const showToast = useToast();
 
   const { runTransaction } = serviceContext;
 
@@ -21,12 +23,13 @@ export function usePlanActions(plan: Plan): PlanActions {
     const isConfirmed = await askConfirmation({
       title: `Delete “${plan.name}”?`,
       message:
-        'Its checklist, wishes, expenses, payments, vendors, quotes and documents will be deleted from this phone, and its share links revoked. This cannot be undone.',
+        'Its checklist, wishes, expenses, payments, vendors, quotes and documents will be deleted from this phone. Its share links stop working once this phone is online. This cannot be undone.',
       confirmLabel: 'Delete plan',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePlan(serviceContext, plan.id);
+    showToast(`Deleted “${plan.name}”`);
   }
 
   return {

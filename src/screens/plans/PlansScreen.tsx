@@ -7,6 +7,7 @@ import { PillButton } from '@/components/buttons/PillButton';
 import { RowGroup } from '@/components/form/RowGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { PlanRow } from '@/components/plans/PlanRow';
+import { WaitingLinksNotice } from '@/components/shareLinks/WaitingLinksNotice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function PlansScreen(): ReactNode {
@@ -16,6 +17,7 @@ export function PlansScreen(): ReactNode {
 
   return (
     <ScrollScreen variant="page" title="Plans">
+      <WaitingLinksNotice />
       <RowGroup footer="Tap a plan to open it. Each has its own checklist, expenses, vendors and documents.">
         {plans.map((plan) => (
           <PlanRow key={plan.id} plan={plan} isActive={plan.id === activePlanId} />

@@ -5,6 +5,7 @@ import { planAtom } from '@/atoms/plan';
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { RowGroup } from '@/components/form/RowGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { WaitingLinksNotice } from '@/components/shareLinks/WaitingLinksNotice';
 import { AppText } from '@/components/text/AppText';
 import { useResetChecklist } from '@/hooks/settings/useResetChecklist';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <ScrollScreen variant="page" title="Settings">
+      <WaitingLinksNotice />
       <RowGroup title="This plan">
         <ButtonRow
           icon="bookmark-outline"

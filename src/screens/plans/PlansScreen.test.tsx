@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { readRows } from '@tests/support/createTestContext';
+import { createPlan, createVendor } from '@tests/support/factories';
+import { failTableWrites } from '@tests/support/failTableWrites';
+import { launchApp } from '@tests/support/launchApp';
+import { openSetting, pressRowAction } from '@tests/support/planActions';
+import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+
+const plans = [
+  createPlan(),
+  createPlan({ id: 'plan-2', name: 'My plan', createdAt: '2027-01-06T12:00:00.000Z' }),
+];
+
+async function openPlans() {
+  const context = await launchApp({ plans, vendors: [createVendor()] });
+  await openSetting('Plans');
+  return context;
+}
+
+test('renames another plan without switching to it', async () => {
+  await openPlans();
+
+  await pressRowAction('My plan', 'Rename');
+  await fillField('Name', 'Plan for Mom');
+  await press('Save');
+
+  expect(screen.getByRole('radio', { name: 'Plan for Mom' })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Plan for Dad' })).toBeChecked();
+});
+
+test('pressing the open plan shows its Dashboard', async () => {
+  await openPlans();
+
+  await press('Plan for Dad', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Plan for Dad' })).toBeVisible();
+});
+
+test('cancelling a deletion keeps the plan', async () => {
+  const context = await openPlans();
+
+  await pressRowAction('My plan', 'Delete plan');
+  await pressDialogButton(context, 'Cancel');
+
+  expect(readRows(context, 'plans')).toEqual(plans);
+});
+
+test('no plan is created when its vendors cannot be copied', async () => {
+  const context = await openPlans();
+  const warning = jest.spyOn(console, 'warn').mockImplementation();
+  failTableWrites(context, 'vendors');
+
+  await press('New plan');
+  await press('Plan for Dad (1 vendor)', 'radio');
+  await press('Save');
+  warning.mockRestore();
+
+  expect(context.platform.dialogs.getOpenDialog().title).toBe('This could not be saved');
+  expect(readRows(context, 'plans')).toEqual(plans);
+});
