@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { isServiceDateValid } from '@/lib/plans/planForm';
 import type { ChecklistChanges } from '@/lib/types/tailoring';
 import type { WishesDetails } from '@/lib/wishes/wishesForm';
 import type { WishValues } from '@/lib/wishes/wishTypes';
@@ -25,7 +26,10 @@ function saveWish(context: WriteContext, fieldKey: string, value: string | null)
   if (value !== null) database.insert(wishes).values({ planId, fieldKey, value, updatedAt }).run();
 }
 
-/** Writes the fields that differ. Returns the checklist's changes if the service date changed. */
+/**
+ * Writes the fields that differ, except a `serviceDate` before the date of death. Returns the
+ * checklist's changes if the service date was written.
+ */
 export function saveWishes(
   context: WriteContext,
   { values, serviceDate }: WishesDetails,
@@ -36,7 +40,9 @@ export function saveWishes(
     if (value !== (storedValues[fieldKey] ?? null)) saveWish(context, fieldKey, value);
   }
 
-  if (serviceDate === getPlan(database, planId).serviceDate) return null;
+  const plan = getPlan(database, planId);
+  if (serviceDate === plan.serviceDate) return null;
+  if (!isServiceDateValid({ dateOfDeath: plan.dateOfDeath, serviceDate })) return null;
   updatePlan(database, planId, { serviceDate });
   return syncTemplateTasks(context);
 }

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { ChipField } from '@/components/form/ChipField';
-import { DateTimeField } from '@/components/form/DateTimeField';
 import { TextAreaField } from '@/components/form/TextAreaField';
 import type { WishesFormValues } from '@/lib/wishes/wishesForm';
 import type { WishField } from '@/lib/wishes/wishTypes';
+
+import { ServiceDateField } from './ServiceDateField';
 
 type WishFieldRowProps = {
   control: Control<WishesFormValues>;
@@ -35,6 +36,6 @@ export function WishFieldRow({ control, field }: WishFieldRowProps): ReactNode {
         />
       );
     case 'service_date':
-      return <DateTimeField control={control} name="serviceDate" label={label} isClearable />;
+      return <ServiceDateField control={control} label={label} />;
   }
 }

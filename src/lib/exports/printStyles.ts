@@ -54,7 +54,7 @@ export const PRINT_STYLES = `
   th[scope='col'] { color: ${textSecondary}; font-size: 0.9em; white-space: nowrap; }
   th[scope='row'] { width: 38%; font-weight: 600; }
   .short, .amount { width: 1%; white-space: nowrap; }
-  .amount { text-align: right; font-variant-numeric: tabular-nums; }
+  .amount { padding-left: 1.5em; text-align: right; font-variant-numeric: tabular-nums; }
   .total { break-before: avoid; font-weight: 700; }
   .total td { border-top: 1.5pt solid ${text}; border-bottom: 0; }
 

@@ -1,9 +1,12 @@
+import { DOCUMENT_TYPE_DETAILS } from '@/lib/documents/documentTypes';
 import type { Ledger } from '@/lib/expenses/ledger';
 import { getBudgetStatus } from '@/lib/money/getBudgetStatus';
 import type { StoredDocument } from '@/lib/types/document';
 import type { Person, Plan } from '@/lib/types/plan';
 import type { Task } from '@/lib/types/task';
 import type { Vendor } from '@/lib/types/vendor';
+import { indexVendors } from '@/lib/vendors/filterVendors';
+import { VENDOR_TYPE_LABELS } from '@/lib/vendors/vendorTypes';
 import type { AnsweredWishGroup } from '@/lib/wishes/getAnsweredWishGroups';
 
 import type { HtmlValue } from './html';
@@ -65,8 +68,13 @@ function renderContactDetails({
 function renderContacts({ vendors }: PrintablePlan): HtmlValue {
   if (vendors.length === 0) return renderNote('No contacts have been added.');
   return renderLabeledRows(
-    vendors.map((vendor) => ({
-      label: [vendor.name, renderDetail(joinDetails([vendor.preferred ? 'Preferred' : null]))],
+    indexVendors(vendors).map(({ vendor }) => ({
+      label: [
+        vendor.name,
+        renderDetail(
+          joinDetails([VENDOR_TYPE_LABELS[vendor.type], vendor.preferred ? 'Preferred' : null]),
+        ),
+      ],
       value: renderContactDetails(vendor),
     })),
   );
@@ -107,8 +115,14 @@ function renderBudget({ plan, ledger, languageTag }: PrintablePlan): HtmlValue {
 function renderDocuments({ documents }: PrintablePlan): HtmlValue {
   if (documents.length === 0) return renderNote('No documents have been added.');
   return renderTable(
-    [{ heading: 'Document', kind: 'text' }],
-    documents.map((document) => [[document.title, renderDetail(document.notes)]]),
+    [
+      { heading: 'Document', kind: 'text' },
+      { heading: 'Type', kind: 'short' },
+    ],
+    documents.map((document) => [
+      [document.title, renderDetail(joinDetails(document.tags)), renderDetail(document.notes)],
+      DOCUMENT_TYPE_DETAILS[document.type].label,
+    ]),
   );
 }
 

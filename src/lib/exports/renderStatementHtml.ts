@@ -22,7 +22,7 @@ import {
 import { type PrintContext, renderPrintDocument } from './renderPrintDocument';
 
 const OMISSION_TEXT = {
-  pdf: 'This receipt is a PDF file, so it is not shown here. It can be sent separately.',
+  pdf: 'This receipt is a PDF file. It can be sent separately.',
   unreadable: 'The photo of this receipt is missing or could not be read.',
   over_limit: 'This photo did not fit in the statement. It can be sent separately.',
 };
@@ -51,11 +51,27 @@ function renderReceipt(receipt: StatementReceipt, options: AmountFormatOptions):
   </figure>`;
 }
 
-function renderReceipts(receipts: StatementReceipt[], options: AmountFormatOptions): Html | null {
-  if (receipts.length === 0) return null;
+function renderOmittedReceipts(
+  receipts: StatementReceipt[],
+  options: AmountFormatOptions,
+): Html | null {
+  const omittedReceipts = receipts.filter((receipt) => 'omissionReason' in receipt);
+  if (omittedReceipts.length === 0) return null;
+  return renderSection(
+    'Receipts not shown',
+    omittedReceipts.map((receipt) => renderReceipt(receipt, options)),
+  );
+}
+
+function renderPhotoReceipts(
+  receipts: StatementReceipt[],
+  options: AmountFormatOptions,
+): Html | null {
+  const photoReceipts = receipts.filter((receipt) => 'jpegBase64' in receipt);
+  if (photoReceipts.length === 0) return null;
   const section = renderSection('Receipts', [
     renderNote('Each receipt has the number of its expense.'),
-    receipts.map((receipt) => renderReceipt(receipt, options)),
+    photoReceipts.map((receipt) => renderReceipt(receipt, options)),
   ]);
   return html`<div class="appendix">${section}</div>`;
 }
@@ -87,7 +103,8 @@ export function renderStatementHtml(
       renderSection('Totals by category', renderCategoryTable(ledger, options)),
       renderBalances(ledger, options),
       renderSection('Expenses', renderExpenseTable(ledger, options)),
-      renderReceipts(receipts, options),
+      renderOmittedReceipts(receipts, options),
+      renderPhotoReceipts(receipts, options),
     ],
   });
 }
