@@ -1,13 +1,6 @@
-import { createPdfFile } from './factories';
 import { flushUpdates, launchApp } from './launchApp';
+import { writePrivateFile } from './shareLinkContext';
 import { openTab, press } from './userActions';
-
-/** Returns `file` as a picker returns it: a copy in the cache. */
-export async function pickFile({ platform }, file) {
-  platform.pickers.queueResult([file]);
-  const { files } = await platform.pickers.pickFiles();
-  return files[0];
-}
 
 /** On the Documents tab, adds `pickResult` (files, or `'denied'`) from the source `sourceLabel`. */
 export async function addDocuments(context, pickResult, sourceLabel = 'Files') {
@@ -15,10 +8,6 @@ export async function addDocuments(context, pickResult, sourceLabel = 'Files') {
   await press('Add document');
   await press(sourceLabel);
   await flushUpdates();
-}
-
-export function writePrivateFile({ platform: { files } }, path, bytes = createPdfFile().bytes) {
-  files.writeBytes(files.getPrivateUri(path), bytes);
 }
 
 /** Launches the app with `document`, its file and other `rows`, and opens the document. */

@@ -17,7 +17,7 @@ export function createUnreadableFileError(fileName: string | null): UserFacingEr
 
 export function createUnreadableImageError(fileName: string | null): UserFacingError {
   return new UserFacingError(
-    `${formatFileSubject(fileName)} could not be read as a picture. It may be damaged, or your phone may be out of storage space.`,
+    `${formatFileSubject(fileName)} could not be read as a picture. Check that your phone has free storage space, or save it as a JPEG or PDF and add that.`,
   );
 }
 

@@ -43,7 +43,8 @@ const KNOWN_TYPES: FileType[] = [
   },
 ];
 
-const PHOTO_MIME_TYPES = [JPEG_TYPE, HEIC_TYPE, WEBP_TYPE].map(({ mimeType }) => mimeType);
+/** Drawings and scans, which would lose their transparency, frames or pages as a JPEG. */
+const GRAPHIC_MIME_TYPES = [PNG_TYPE.mimeType, 'image/gif', 'image/svg+xml', 'image/tiff'];
 const DISPLAYABLE_IMAGE_MIME_TYPES = [JPEG_TYPE.mimeType, PNG_TYPE.mimeType, 'image/gif'];
 
 /** Returns the lowercase extension of `fileName` without its dot, or '' when it has none. */
@@ -79,9 +80,9 @@ export function detectFileType(
   );
 }
 
-/** True for the formats that cameras write, which usually record a location. */
+/** True for JPEG, HEIC, raw and any other format in which a camera may record a location. */
 export function isPhotoType(mimeType: string): boolean {
-  return PHOTO_MIME_TYPES.includes(mimeType);
+  return mimeType.startsWith('image/') && !GRAPHIC_MIME_TYPES.includes(mimeType);
 }
 
 /** The app itself displays an `image` or a `pdf`. Any `other` file needs the system viewer. */

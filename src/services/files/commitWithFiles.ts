@@ -1,7 +1,7 @@
 import type { PrivateDirectory } from '@/lib/files/privatePaths';
 
 import type { ServiceContext } from '../ServiceContext';
-import { deletePrivateFiles } from './deleteFiles';
+import { deleteUnusedFiles } from './deleteUnusedFiles';
 import { uncommittedPaths } from './uncommittedPaths';
 
 /** Both functions return a generated path, relative to the private directory, to store in a row. */
@@ -39,12 +39,15 @@ export async function commitWithFiles<Result>(
     },
   };
 
-  try {
-    return await stageAndCommit(staging);
-  } catch (error) {
-    await deletePrivateFiles(context, stagedPaths);
-    throw error;
-  } finally {
+  function releasePaths(): void {
     for (const path of stagedPaths) uncommittedPaths.delete(path);
+  }
+
+  try {
+    return await stageAndCommit(staging).finally(releasePaths);
+  } catch (error) {
+    // The rows decide what is deleted, because `error` may have been thrown after the commit.
+    await deleteUnusedFiles(context).catch(() => undefined);
+    throw error;
   }
 }
