@@ -4,7 +4,7 @@ import { normalizeLine } from '@/lib/text/normalizeLine';
 import { UserFacingError } from '@/lib/UserFacingError';
 
 /** Returns the subject of a sentence about the picked file `fileName`. */
-function formatFileSubject(fileName: string | null): string {
+export function formatFileSubject(fileName: string | null): string {
   const name = normalizeLine(fileName ?? '');
   return name === '' ? 'This file' : `“${name}”`;
 }
