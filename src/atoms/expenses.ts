@@ -2,19 +2,10 @@ import { atom } from 'jotai';
 
 import { getBudgetStatus } from '@/lib/money/getBudgetStatus';
 import { getChartData } from '@/lib/money/getChartData';
-import { sumAmounts } from '@/lib/money/sumAmounts';
-import { listExpenses, sumExpensesByCategory } from '@/storage/expenses';
-import { listPayments } from '@/storage/payments';
+import { sumExpenses } from '@/storage/expenses';
 import { readLedger } from '@/storage/readLedger';
-import { listRepayments } from '@/storage/repayments';
 
 import { createPlanQueryAtom, planAtom } from './plan';
-
-export const expensesAtom = createPlanQueryAtom(['expenses'], listExpenses);
-
-export const paymentsAtom = createPlanQueryAtom(['payments'], listPayments);
-
-export const repaymentsAtom = createPlanQueryAtom(['repayments'], listRepayments);
 
 export const ledgerAtom = createPlanQueryAtom(
   ['expenses', 'payments', 'repayments', 'people', 'vendors'],
@@ -32,9 +23,8 @@ export const chartDataAtom = atom((get) =>
   ),
 );
 
-export const categoryTotalsAtom = createPlanQueryAtom(['expenses'], sumExpensesByCategory);
-
-export const spentMinorUnitsAtom = atom((get) => sumAmounts(get(categoryTotalsAtom)));
+/** Summed in SQL, so that the Dashboard opens without loading the ledger. */
+export const spentMinorUnitsAtom = createPlanQueryAtom(['expenses'], sumExpenses);
 
 /** Null when no budget is set. */
 export const budgetStatusAtom = atom((get) => {

@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { Expense, ExpenseCategory } from '@/lib/types/expense';
+import type { Expense } from '@/lib/types/expense';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { expenses } from './schema';
@@ -16,25 +16,13 @@ export function listExpenses(database: Database, planId: string): Expense[] {
     .all();
 }
 
-export function sumExpensesByCategory(
-  database: Database,
-  planId: string,
-): { category: ExpenseCategory; amountMinorUnits: number }[] {
-  return database
-    .select({
-      category: expenses.category,
-      amountMinorUnits: sql<number>`sum(${expenses.amountMinorUnits})`,
-    })
+export function sumExpenses(database: Database, planId: string): number {
+  const [row] = database
+    .select({ amountMinorUnits: sql<number | null>`sum(${expenses.amountMinorUnits})` })
     .from(expenses)
     .where(eq(expenses.planId, planId))
-    .groupBy(expenses.category)
     .all();
-}
-
-export function getExpense(database: Database, expenseId: string): Expense {
-  const [expense] = database.select().from(expenses).where(eq(expenses.id, expenseId)).all();
-  if (!expense) throw new Error(`no expense has expenseId ${expenseId}`);
-  return expense;
+  return row?.amountMinorUnits ?? 0;
 }
 
 export function insertExpense(database: Database, expense: Expense): void {

@@ -16,22 +16,29 @@ import { CategoryDot } from './CategoryDot';
 
 type ExpenseRowProps = {
   entry: LedgerEntry;
+  /** The amount to show, in a list that totals only part of each expense. */
+  partMinorUnits?: number;
 };
 
 /** A list row, with a hairline above it, that opens the expense. */
-export const ExpenseRow = memo(function ExpenseRow({ entry }: ExpenseRowProps): ReactNode {
+export const ExpenseRow = memo(function ExpenseRow({
+  entry,
+  partMinorUnits = entry.amountMinorUnits,
+}: ExpenseRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { formatDate } = useDateFormat();
   const { formatMoney, formatShortMoney } = useMoneyFormat();
 
   const categoryLabel = CATEGORIES[entry.category].label;
   const title = entry.payeeName ?? categoryLabel;
-  const amountText = formatMoney(entry.amountMinorUnits);
+  const amountText = formatMoney(partMinorUnits);
   const hasReceipt = entry.receiptPath !== null;
   const details = [
     entry.payeeName === null ? null : categoryLabel,
     formatDate(entry.date),
-    describePayments(entry, formatShortMoney),
+    partMinorUnits < entry.amountMinorUnits
+      ? `Part of ${formatShortMoney(entry.amountMinorUnits)}`
+      : describePayments(entry, formatShortMoney),
   ].filter((detail) => detail !== null);
 
   return (

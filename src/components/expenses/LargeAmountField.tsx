@@ -70,6 +70,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
           keyboardType="decimal-pad"
           returnKeyType="done"
           autoFocus={autoFocus}
+          selectTextOnFocus
           className="min-w-12 shrink p-0"
           style={{ fontFamily, fontSize, width }}
         />

@@ -104,6 +104,11 @@ function getBalances({ payments, repayments, people }: LedgerRecords): PersonBal
     });
 }
 
+/** Returns the sum of the `payments` that name no person. */
+export function sumUnattributed(payments: Payment[]): number {
+  return sumAmounts(payments.filter((payment) => payment.personId === null));
+}
+
 /** Computes every total of one plan. The screens, the PDF and the CSV all show this result. */
 export function getLedger(records: LedgerRecords): Ledger {
   const { expenses, payments } = records;
@@ -115,7 +120,7 @@ export function getLedger(records: LedgerRecords): Ledger {
     totalMinorUnits,
     paidMinorUnits,
     unpaidMinorUnits: totalMinorUnits - paidMinorUnits,
-    unattributedMinorUnits: sumAmounts(payments.filter((payment) => payment.personId === null)),
+    unattributedMinorUnits: sumUnattributed(payments),
     balances: getBalances(records),
   };
 }

@@ -1,4 +1,4 @@
-import type { Ledger, LedgerEntry, PersonBalance } from './ledger';
+import { type Ledger, type LedgerEntry, type PersonBalance, sumUnattributed } from './ledger';
 
 type HeadingRow = {
   type: 'heading';
@@ -8,10 +8,10 @@ type HeadingRow = {
   amountMinorUnits: number;
 };
 
+type ExpensePartRow = { type: 'expense'; id: string; entry: LedgerEntry; partMinorUnits: number };
+
 export type WhoPaidRow =
-  | HeadingRow
-  | { type: 'person'; id: string; balance: PersonBalance }
-  | { type: 'expense'; id: string; entry: LedgerEntry };
+  HeadingRow | { type: 'person'; id: string; balance: PersonBalance } | ExpensePartRow;
 
 function getPeopleSection({ balances }: Ledger): WhoPaidRow[] {
   if (balances.length === 0) return [];
@@ -32,19 +32,19 @@ function getPeopleSection({ balances }: Ledger): WhoPaidRow[] {
   ];
 }
 
-/** An expense can be in two sections, so its row id includes the heading's. */
+/** Lists the entries whose part is above zero. One can be in two sections, hence the id prefix. */
 function getExpenseSection(
   heading: Omit<HeadingRow, 'type'>,
   entries: LedgerEntry[],
+  getPartMinorUnits: (entry: LedgerEntry) => number,
 ): WhoPaidRow[] {
-  return [
-    { type: 'heading', ...heading },
-    ...entries.map((entry): WhoPaidRow => ({
-      type: 'expense',
-      id: `${heading.id}-${entry.id}`,
-      entry,
-    })),
-  ];
+  const rows = entries.map((entry): ExpensePartRow => ({
+    type: 'expense',
+    id: `${heading.id}-${entry.id}`,
+    entry,
+    partMinorUnits: getPartMinorUnits(entry),
+  }));
+  return [{ type: 'heading', ...heading }, ...rows.filter((row) => row.partMinorUnits > 0)];
 }
 
 function getUnpaidSection({ entries, unpaidMinorUnits }: Ledger): WhoPaidRow[] {
@@ -56,7 +56,8 @@ function getUnpaidSection({ entries, unpaidMinorUnits }: Ledger): WhoPaidRow[] {
         unpaidMinorUnits > 0 ? 'Open an expense to record a payment.' : 'Every expense is paid.',
       amountMinorUnits: unpaidMinorUnits,
     },
-    entries.filter((entry) => entry.unpaidMinorUnits > 0),
+    entries,
+    (entry) => entry.unpaidMinorUnits,
   );
 }
 
@@ -69,7 +70,8 @@ function getUnattributedSection({ entries, unattributedMinorUnits }: Ledger): Wh
       detail: 'Open an expense to say who paid.',
       amountMinorUnits: unattributedMinorUnits,
     },
-    entries.filter((entry) => entry.payments.some((payment) => payment.personId === null)),
+    entries,
+    (entry) => sumUnattributed(entry.payments),
   );
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { rescaleAmount } from './rescaleAmount';
+import { rescaleAmount, rescaleParts } from './rescaleAmount';
 
 test.each([
   [500_000, 'USD', 'EUR', 500_000],
@@ -20,4 +20,21 @@ test('loses nothing on a round trip through a currency with more decimal places'
     expect(rescaleAmount(rescaledMinorUnits, 'KWD', 'USD')).toBe(amountMinorUnits);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  [
+    [5050, 4950],
+    [51, 49],
+  ],
+  [
+    [3333, 3334, 3333],
+    [33, 34, 33],
+  ],
+  [
+    [90_000, 5030, 5030],
+    [900, 51, 50],
+  ],
+])('rescaleParts rounds the dollar parts %j to the yen parts %j', (parts, expected) => {
+  expect(rescaleParts(parts, 'USD', 'JPY')).toEqual(expected);
 });

@@ -60,7 +60,7 @@ export function RepaymentEditScreen({ route }: ScreenProps<'RepaymentEdit'>): Re
   });
 
   return (
-    <ScrollScreen variant="modal" title="Repayment" onSave={handleSave}>
+    <ScrollScreen variant="modal" title="Money repaid" onSave={handleSave}>
       <Notice
         tone="info"
         title={`To ${balance.person.name}`}

@@ -15,7 +15,9 @@ import type { ScreenProps } from '@/lib/types/routes';
 
 function renderRow({ item: row }: { item: WhoPaidRow }): ReactElement {
   if (row.type === 'person') return <PersonBalanceCard balance={row.balance} />;
-  if (row.type === 'expense') return <ExpenseRow entry={row.entry} />;
+  if (row.type === 'expense') {
+    return <ExpenseRow entry={row.entry} partMinorUnits={row.partMinorUnits} />;
+  }
   return (
     <AmountHeading title={row.title} detail={row.detail} amountMinorUnits={row.amountMinorUnits} />
   );

@@ -1,0 +1,42 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { flushUpdates, launchApp } from './launchApp';
+import { fillField, openTab, press } from './userActions';
+
+/** Launches the app on `rows` and opens the Expenses tab. */
+export async function launchExpenses(rows = {}, platformOptions = {}) {
+  const context = await launchApp(rows, platformOptions);
+  await openTab('Expenses');
+  return context;
+}
+
+export async function fillNewExpense(amountText, categoryLabel) {
+  await press('Add expense');
+  await fillField('Amount', amountText);
+  await press(categoryLabel, 'radio');
+}
+
+export async function addExpense(amountText, categoryLabel) {
+  await fillNewExpense(amountText, categoryLabel);
+  await press('Save');
+}
+
+/** Names the payer in the last "Paid by" field of the form. */
+export async function enterPayer(name) {
+  await userEvent.press(screen.getAllByRole('button', { name: /^Paid by,/ }).at(-1));
+  await flushUpdates();
+  await fillField('Type a name', name);
+  await press(`Use “${name}”`);
+}
+
+/** `result` is what the picker returns: a list of files, or `'denied'`. */
+export async function pickReceipt(context, sourceLabel, result) {
+  context.platform.pickers.queueResult(result);
+  await press(/^Receipt photo or PDF/);
+  await press(sourceLabel);
+}
+
+export async function openWhoPaid() {
+  await press('Expense options');
+  await press('Who paid');
+}
