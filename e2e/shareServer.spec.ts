@@ -6,7 +6,7 @@ import { runCleanups } from '../server/tests/support/testResources';
 
 const BLUE_PAGE_HTML = '<body style="background: #0000ff"></body>';
 
-test.use({ viewport: { width: 1000, height: 800 }, isMobile: false, deviceScaleFactor: 1 });
+test.use({ viewport: { width: 1000, height: 800 } });
 
 let server;
 
