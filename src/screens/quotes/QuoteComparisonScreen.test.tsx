@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { readRows } from '@tests/support/createTestContext';
+import { createExpense, createPayment, createPlan } from '@tests/support/factories';
+import { launchApp } from '@tests/support/launchApp';
+import { openComparison } from '@tests/support/quoteActions';
+import { createQuoteSummary, getQuoteRows } from '@tests/support/quoteFactories';
+import { fillField, press } from '@tests/support/userActions';
+
+const CHANGED_TITLE = 'This quote has changed since you chose it';
+
+const oakHill = createQuoteSummary('Oak Hill', { basic_services: 2000 });
+const riverside = createQuoteSummary('Riverside', { basic_services: 3000 });
+const expense = createExpense({
+  amountMinorUnits: 210_000,
+  vendorId: oakHill.vendorId,
+  quoteId: oakHill.id,
+});
+
+async function launchComparison(quotes, rows = {}) {
+  const context = await launchApp({ ...getQuoteRows(quotes), ...rows });
+  await openComparison();
+  return context;
+}
+
+test('a single quote shows its effect on the budget', async () => {
+  await launchComparison([oakHill], { plans: [createPlan({ budgetMinorUnits: 180_000 })] });
+
+  await press('Choose this quote');
+
+  expect(screen.getByText('$200 over your $1,800 budget')).toBeVisible();
+});
+
+test('a chosen quote that changed says so and updates its expense', async () => {
+  const context = await launchComparison([oakHill]);
+  await press('Choose this quote');
+  await press('Add to expenses');
+  await press(/^Oak Hill, Still to ask/);
+  await fillField('Urn', '150');
+  await press('Save');
+  expect(screen.getByText(CHANGED_TITLE)).toBeVisible();
+
+  await press('Update the expense');
+  await press('Update expenses');
+
+  expect(readRows(context, 'expenses')).toMatchObject([{ amountMinorUnits: 215_000 }]);
+  expect(screen.queryByText(CHANGED_TITLE)).toBeNull();
+});
+
+test('an edited expense is not reported as a changed quote', async () => {
+  await launchComparison([oakHill], { expenses: [expense] });
+
+  expect(screen.getByText('You chose Oak Hill')).toBeVisible();
+  expect(screen.queryByText(CHANGED_TITLE)).toBeNull();
+});
+
+test('replacing a quote that has a deposit waits for a decision', async () => {
+  const payments = [createPayment(expense, { amountMinorUnits: 50_000 })];
+  const context = await launchComparison([oakHill, riverside], { expenses: [expense], payments });
+  await press('Choose a quote');
+  await press('Riverside · $3,000', 'radio');
+  expect(screen.getByRole('button', { name: 'Update expenses' })).toBeDisabled();
+
+  await press(/^It was not refunded/, 'radio');
+  expect(screen.getByText('Expenses would total $3,500')).toBeVisible();
+  await press('Update expenses');
+
+  expect(readRows(context, 'expenses')).toMatchObject([
+    { amountMinorUnits: 50_000 },
+    { amountMinorUnits: 300_000 },
+  ]);
+});
+
+test('choosing points out an expense that may be part of the same bill', async () => {
+  await launchComparison([oakHill], { expenses: [{ ...expense, quoteId: null }] });
+
+  await press('Choose this quote');
+
+  expect(screen.getByText(/You also have \$2,100 in other funeral home expenses/)).toBeVisible();
+});
+
+test('with six quotes the user picks which to compare', async () => {
+  const quotes = [...'ABCDEF'].map((name, index) =>
+    createQuoteSummary(name, { basic_services: 1000 + index }),
+  );
+  await launchComparison(quotes);
+
+  await press('Quotes to compare, 5 of 6');
+  await press(/^B ·/, 'checkbox');
+  await press(/^A ·/, 'checkbox');
+  await press('Close');
+
+  expect(screen.getByText('A is $2 lower than the next')).toBeVisible();
+});
