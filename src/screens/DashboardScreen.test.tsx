@@ -82,7 +82,7 @@ test('the backup reminder opens the backup screen', async () => {
 
   await press('This plan has no backup. Back up now');
 
-  expect(screen.getByRole('heading', { name: /^Back up/ })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Backup' })).toBeVisible();
 });
 
 test('"Wishes and key facts" opens the wishes', async () => {

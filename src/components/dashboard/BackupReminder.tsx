@@ -29,12 +29,14 @@ export function BackupReminder({ onDismiss }: BackupReminderProps): ReactNode {
         className="flex-1 flex-row items-center gap-2 pl-1"
       >
         <AppIcon name="archive-outline" size={18} color="textSecondary" />
-        <AppText variant="secondary" className="flex-1">
-          {message}{' '}
+        <View className="flex-1 flex-row flex-wrap gap-x-1">
+          <AppText variant="secondary" className="shrink">
+            {message}
+          </AppText>
           <AppText variant="secondary" color="primary" className="underline">
             {ACTION_TEXT}
           </AppText>
-        </AppText>
+        </View>
       </Touchable>
       <RoundButton
         variant="plain"
