@@ -44,3 +44,22 @@ test('quote comparison', async ({ app }) => {
   await app.press(/^Riverside/, 'radio');
   await app.saveScreenshot('quote-choice');
 });
+
+test('three to five quotes', async ({ app }) => {
+  await app.open({ sample: 'typical' });
+  await app.openTab('Vendors');
+  await app.press(/^Compare/);
+  for (const [index, name] of [
+    'Lakeview Mortuary',
+    'Maple & Sons',
+    'Willow Funeral Home',
+  ].entries()) {
+    await app.fillField('Type the funeral home’s name', name);
+    await app.press(`Add “${name}”`);
+    await app.fillField('Basic services fee', String(1495 + index * 200));
+    await app.fillField('Crematory fee', '425');
+    await app.press('Save');
+    await app.press('Cremation with service', 'radio');
+    await app.saveScreenshot(`quote-comparison-${index + 3}`);
+  }
+});

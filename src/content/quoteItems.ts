@@ -42,7 +42,7 @@ const CATALOG: (CatalogItem & { kinds: readonly QuoteKind[] })[] = [
   {
     key: 'transfer',
     label: 'Transfer of remains',
-    explanation: 'Bringing the body to the funeral home. Ask about extra mileage.',
+    explanation: 'Bringing the body to the funeral home.',
     section: 'services',
     necessity: 'usually_needed',
     kinds: QUOTE_KINDS,
@@ -122,7 +122,7 @@ const CATALOG: (CatalogItem & { kinds: readonly QuoteKind[] })[] = [
   {
     key: 'cremation_container',
     label: 'Container',
-    explanation: 'The box or casket for the cremation. A plain cardboard one is enough.',
+    explanation: 'The box or casket for the cremation. Cardboard is enough.',
     section: 'goods',
     necessity: 'usually_needed',
     kinds: CREMATION,

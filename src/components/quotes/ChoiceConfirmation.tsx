@@ -9,10 +9,12 @@ import { Notice } from '@/components/feedback/Notice';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { RowGroup } from '@/components/form/RowGroup';
 import { AppText } from '@/components/text/AppText';
+import { getCatalogItems } from '@/content/quoteItems';
 import { useChooseQuote } from '@/hooks/quotes/useChooseQuote';
 import { useAction } from '@/hooks/useAction';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { useToast } from '@/hooks/useToast';
+import { compareQuotes, formatItemList, getItemsToAsk } from '@/lib/quotes/compareQuotes';
 import { describeChoice } from '@/lib/quotes/describeChoice';
 import {
   getChoiceError,
@@ -51,6 +53,7 @@ export function ChoiceConfirmation({ quote, onChosen }: ChoiceConfirmationProps)
   const decisions = getPaymentDecisions(quote, chosenExpense);
   const decision = decisions.length > 0 ? selectedDecision : null;
   const isUndecided = decisions.length > 0 && decision === null;
+  const itemsToAsk = getItemsToAsk(compareQuotes([quote], getCatalogItems(quote.kind)), quote);
   const duplicateMinorUnits = sumPossibleDuplicates(quote, entries);
 
   const handleConfirm = useAction('This quote could not be chosen', () => {
@@ -84,6 +87,11 @@ export function ChoiceConfirmation({ quote, onChosen }: ChoiceConfirmationProps)
       )}
       {!isUndecided && (
         <BudgetPreview changeMinorUnits={getSpendingChange(quote, chosenExpense, decision)} />
+      )}
+      {itemsToAsk.length > 0 && (
+        <AppText variant="secondary" color="warning">
+          The final bill may be higher. There is no price yet for: {formatItemList(itemsToAsk)}.
+        </AppText>
       )}
       {duplicateMinorUnits > 0 && (
         <AppText variant="secondary">

@@ -1,25 +1,52 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { quotesAtom } from '@/atoms/quotes';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { RowGroup } from '@/components/form/RowGroup';
 import { TextAreaField } from '@/components/form/TextAreaField';
+import { useAction } from '@/hooks/useAction';
+import { useDialogs } from '@/hooks/useDialogs';
+import { getMissingCustomLabels } from '@/lib/quotes/getMissingCustomLabels';
 import { EMPTY_ITEM_VALUES, type QuoteFormValues } from '@/lib/quotes/quoteForm';
 import type { QuoteKind } from '@/lib/types/quote';
 
 import { QuoteItemField } from './QuoteItemField';
 
+const REMOVE_CONFIRMATION = {
+  title: 'Remove this charge?',
+  confirmLabel: 'Remove',
+  isDestructive: true,
+};
+
 type CustomLineFieldsProps = {
+  quoteId: string;
   kind: QuoteKind;
   /** The index of the first custom line in the form's `items`. */
   startIndex: number;
 };
 
-export function CustomLineFields({ kind, startIndex }: CustomLineFieldsProps): ReactNode {
-  const { control } = useFormContext<QuoteFormValues>();
+export function CustomLineFields({ quoteId, kind, startIndex }: CustomLineFieldsProps): ReactNode {
+  const { control, getValues } = useFormContext<QuoteFormValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
+  const { askConfirmation } = useDialogs();
+  const quotes = useAtomValue(quotesAtom).filter((quote) => quote.kind === kind);
+
+  const handleRemove = useAction('This charge could not be removed', async (index: number) => {
+    const { customLabel, priceText } = getValues(`items.${index}`);
+    const isBlank = customLabel === '' && priceText === '';
+    if (isBlank || (await askConfirmation(REMOVE_CONFIRMATION))) remove(index);
+  });
+
+  function handleAddNamedLine(customLabel: string): void {
+    append(
+      { ...EMPTY_ITEM_VALUES, customLabel },
+      { focusName: `items.${fields.length}.priceText` },
+    );
+  }
 
   return (
     <RowGroup
@@ -46,13 +73,23 @@ export function CustomLineFields({ kind, startIndex }: CustomLineFieldsProps): R
                 variant="plain"
                 icon="trash-outline"
                 label={`Remove ${lineName}`}
-                onPress={() => remove(index)}
+                onPress={() => handleRemove(index)}
               />
             </View>
             <QuoteItemField kind={kind} index={index} label={`Price of ${lineName}`} canDecline />
           </View>
         );
       })}
+      {getMissingCustomLabels(quotes, quoteId).map((label) => (
+        <ButtonRow
+          key={label}
+          icon="add-circle-outline"
+          label={`Add “${label}”`}
+          value="In another quote"
+          hasChevron={false}
+          onPress={() => handleAddNamedLine(label)}
+        />
+      ))}
       <ButtonRow
         icon="add-circle-outline"
         label="Add another charge"

@@ -27,16 +27,20 @@ const SECTION_TEXT: Record<CatalogSection, { title: string; footer?: string }> =
 const NECESSITY_DETAILS: Record<Necessity, { text: string; canDecline: boolean }> = {
   required: { text: 'Cannot be declined.', canDecline: false },
   in_base_price: { text: 'Should be included.', canDecline: false },
-  usually_needed: { text: 'Can be declined if you arrange it yourself.', canDecline: true },
+  usually_needed: { text: 'Usually needed, but can be declined.', canDecline: true },
   optional: { text: 'Can be declined.', canDecline: true },
 };
 
 type QuoteFieldsProps = {
+  quoteId: string;
   kind: QuoteKind;
 };
 
 // Every keystroke saves and renders the parent, which must not render all of these fields again.
-export const QuoteFields = memo(function QuoteFields({ kind }: QuoteFieldsProps): ReactNode {
+export const QuoteFields = memo(function QuoteFields({
+  quoteId,
+  kind,
+}: QuoteFieldsProps): ReactNode {
   const { control } = useFormContext<QuoteFormValues>();
 
   const catalogItems = getCatalogItems(kind).map((item, index) => ({ ...item, index }));
@@ -77,7 +81,7 @@ export const QuoteFields = memo(function QuoteFields({ kind }: QuoteFieldsProps)
           </RowGroup>
         );
       })}
-      <CustomLineFields kind={kind} startIndex={catalogItems.length} />
+      <CustomLineFields quoteId={quoteId} kind={kind} startIndex={catalogItems.length} />
       <RowGroup>
         <TextAreaField
           control={control}

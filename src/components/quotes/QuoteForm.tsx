@@ -80,7 +80,7 @@ export function QuoteForm({ vendor, kind, initialQuote }: QuoteFormProps): React
         </AppText>
       )}
       <FormProvider {...form}>
-        <QuoteFields kind={kind} />
+        <QuoteFields quoteId={quoteId} kind={kind} />
       </FormProvider>
       {savedQuote && (
         <>

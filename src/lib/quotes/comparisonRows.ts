@@ -5,7 +5,7 @@ import { findLine, PACKAGE_LABEL, type QuoteLine } from './summarizeQuote';
 
 export const STATUS_LABELS = { included: 'Included', declined: 'Declined', not_asked: 'Not asked' };
 
-export type ComparisonCell = { text: string; status: QuoteItemStatus | 'no_package' };
+type ComparisonCell = { text: string; status: QuoteItemStatus | 'no_package' };
 
 /** `cells` are in the order of the compared quotes. */
 export type ComparisonRow = {

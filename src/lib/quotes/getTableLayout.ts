@@ -2,8 +2,8 @@ import type { ComparisonRow } from './comparisonRows';
 
 /** Widths in points at the default text size. */
 const AMOUNT_CHARACTER_WIDTH = 9.5;
-const MIN_COLUMN_WIDTH = 57;
-const MIN_INLINE_COLUMN_WIDTH = 80;
+const MIN_COLUMN_WIDTH = 65;
+const MIN_INLINE_COLUMN_WIDTH = 96;
 const MIN_LABEL_WIDTH = 112;
 
 export type TableLayout = {

@@ -25,7 +25,7 @@ export const QUOTE_KIND_DETAILS: Record<QuoteKind, KindDetails> = {
   },
   cremation_with_service: {
     label: 'Cremation with service',
-    description: 'Cremation, with a viewing, funeral or memorial that the funeral home arranges.',
+    description: 'Cremation, with a viewing, funeral or memorial service.',
     icon: 'flame-outline',
     baseItemKey: BASIC_SERVICES_KEY,
     isCremation: true,

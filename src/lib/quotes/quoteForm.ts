@@ -13,7 +13,7 @@ import type { CatalogItem } from './catalogItem';
 import { parsePrice } from './parsePrice';
 import type { ItemizedQuote } from './summarizeQuote';
 
-export type QuoteItemValues = {
+type QuoteItemValues = {
   itemKey: string | null;
   customLabel: string;
   priceText: string;

@@ -8,7 +8,8 @@ import { QUOTE_KIND_DETAILS } from './kinds';
 
 const PACKAGE_KEY = 'package';
 export const PACKAGE_LABEL = 'Package price';
-const UNNAMED_ITEM_LABEL = 'Other charge';
+export const CUSTOM_KEY_PREFIX = 'custom:';
+export const UNNAMED_ITEM_LABEL = 'Other charge';
 
 /** The status of a line that several items share is the first of these that one of them has. */
 const STATUS_PRECEDENCE: QuoteItemStatus[] = ['priced', 'included', 'declined'];
@@ -67,7 +68,7 @@ function labelItem(item: QuoteItem, catalogItems: CatalogItem[]): LabeledItem {
   if (catalogItem) return { ...item, key: catalogItem.key, label: catalogItem.label };
   return {
     ...item,
-    key: `custom:${name || item.id}`,
+    key: CUSTOM_KEY_PREFIX + (name || item.id),
     label: item.customLabel ?? UNNAMED_ITEM_LABEL,
   };
 }

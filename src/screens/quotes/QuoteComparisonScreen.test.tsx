@@ -91,3 +91,25 @@ test('with six quotes the user picks which to compare', async () => {
 
   expect(screen.getByText('A is $2 lower than the next')).toBeVisible();
 });
+
+test('a custom line of one quote can be added to another and is then compared', async () => {
+  await launchComparison([
+    createQuoteSummary('Maple', { basic_services: 1990, Mileage: 50 }),
+    oakHill,
+  ]);
+
+  await press(/^Oak Hill, Still to ask: .*mileage/);
+  await press('Add “Mileage”, In another quote');
+  await fillField('Price of charge 1', '0');
+  await press('Save');
+
+  expect(screen.getByText('Oak Hill is $40 lower')).toBeVisible();
+});
+
+test('the rights link opens the article on the Funeral Rule', async () => {
+  await launchComparison([]);
+
+  await press('Your rights when you ask for prices');
+
+  expect(screen.getAllByText(/Funeral Rule/)[0]).toBeVisible();
+});

@@ -99,6 +99,7 @@ test('removing a custom line keeps the next one', async () => {
   await fillField('Price of charge 2', '45');
 
   await press('Remove charge 1');
+  await pressDialogButton(context, 'Remove');
 
   expect(readRows(context, 'quoteItems')).toMatchObject([
     { customLabel: 'Mileage', amountMinorUnits: 4500 },
