@@ -8,6 +8,7 @@ import { insertSampleDocuments } from './insertSampleDocuments';
 import { insertSampleExpenses } from './insertSampleExpenses';
 import { insertSampleTasks } from './insertSampleTasks';
 import { insertSampleVendors } from './insertSampleVendors';
+import { insertSampleWishes } from './insertSampleWishes';
 import { getSampleName } from './SampleContext';
 
 const SAMPLE_NAMES = ['empty', 'typical', 'crowded'];
@@ -35,6 +36,7 @@ export async function insertSamplePlan(
     insertSampleTasks(context);
     insertSampleVendors(context);
     insertSampleExpenses(context);
+    insertSampleWishes(context);
   });
 
   if (sampleName !== 'empty') await insertSampleDocuments(serviceContext, planId, isCrowded);
