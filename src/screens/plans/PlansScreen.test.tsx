@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { createPlan, createVendor } from '@tests/support/factories';
-import { failTableWrites } from '@tests/support/failTableWrites';
+import { failStatement } from '@tests/support/failStatement';
 import { launchApp } from '@tests/support/launchApp';
 import { openSetting, pressRowAction } from '@tests/support/planActions';
 import { fillField, press, pressDialogButton } from '@tests/support/userActions';
@@ -48,7 +48,7 @@ test('cancelling a deletion keeps the plan', async () => {
 test('no plan is created when its vendors cannot be copied', async () => {
   const context = await openPlans();
   const warning = jest.spyOn(console, 'warn').mockImplementation();
-  failTableWrites(context, 'vendors');
+  failStatement(context, 'INSERT ON vendors');
 
   await press('New plan');
   await press('Plan for Dad (1 vendor)', 'radio');
