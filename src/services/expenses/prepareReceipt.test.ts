@@ -1,6 +1,6 @@
 import { createTestContext } from '@tests/support/createTestContext';
-import { pickFile } from '@tests/support/documentActions';
 import { createPhotoFile } from '@tests/support/factories';
+import { pickFile } from '@tests/support/pickFile';
 
 import { prepareReceipt } from './prepareReceipt';
 
