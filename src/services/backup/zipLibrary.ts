@@ -11,7 +11,7 @@ export {
 } from '@zip.js/zip.js/lib/zip-no-worker.js';
 
 /** A chunk is inflated in one step and can grow a thousandfold, so its size bounds memory use. */
-const CHUNK_SIZE_BYTES = 32 * 1024;
+const CHUNK_SIZE_BYTES = 16 * 1024;
 
 configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: CHUNK_SIZE_BYTES });
 

@@ -1,0 +1,25 @@
+import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
+
+test('backup and restore', async ({ app, page }) => {
+  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.press('Settings');
+  await app.press(/^Back up this plan,/);
+  await app.saveScreenshot('backup');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.press('Back up this plan'),
+  ]);
+  await app.saveScreenshot('backup-confirmation');
+  await app.press('Yes, it is saved');
+
+  await app.press('Restore from a backup');
+  await app.saveScreenshot('restore');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.press('Choose a backup'),
+  ]);
+  await app.saveScreenshot('restore-progress');
+  await fileChooser.setFiles(await download.path());
+  await page.getByText(/^Restored/).waitFor();
+  await app.saveScreenshot('restore-finished');
+});

@@ -1,0 +1,151 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  backUpPlan,
+  createFullPlanContext,
+  DOCUMENT_PATH,
+  readComparablePlan,
+  readDeviceState,
+} from '@tests/support/backups';
+import { readRows } from '@tests/support/createTestContext';
+import { launchApp, renderApp } from '@tests/support/launchApp';
+import { press } from '@tests/support/userActions';
+import { unzipEntries, zipEntries } from '@tests/support/zipArchives';
+
+/** A phone lacks these globals, or has a version that cannot hold bytes. The presets supply Expo's streams. */
+const NODE_ONLY_GLOBALS = [
+  'Blob',
+  'Response',
+  'CompressionStream',
+  'DecompressionStream',
+  'Worker',
+];
+
+beforeAll(() => {
+  for (const name of NODE_ONLY_GLOBALS) delete globalThis[name];
+});
+
+async function openBackupScreen(context) {
+  await renderApp(context.platform);
+  await press('Settings');
+  await press(/^Back up this plan,/);
+  return context;
+}
+
+async function chooseBackup(context, bytes) {
+  context.platform.pickers.queueResult([{ name: 'plan.bin', mimeType: null, bytes }]);
+  await press('Choose a backup');
+}
+
+function createLargePlanContext() {
+  return createFullPlanContext({ documentContent: Buffer.alloc(8 * 1024 ** 2) });
+}
+
+/** Makes each chunk seem slow, so that a transfer waits on a fake timer after every one. */
+function slowDownTransfers() {
+  let nowMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+}
+
+function resumeTransfer() {
+  return act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+test('a plan that is backed up comes back whole on an empty install', async () => {
+  const oldPhone = await openBackupScreen(await createFullPlanContext({ text: 'José' }));
+  expect(screen.getByText(/^Anyone with the file can read it/)).toBeOnTheScreen();
+  await press('Back up this plan');
+  const [sharedFile] = oldPhone.platform.sharing.sharedFiles;
+  expect(sharedFile.fileName).toBe('Rosemary backup 2027-01-07 José.zip');
+  screen.unmount();
+
+  const newPhone = await launchApp({ plans: [] });
+  await press('Restore from a backup');
+  await chooseBackup(newPhone, sharedFile.bytes);
+
+  expect(screen.getByText('Restored “José”')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(readComparablePlan(newPhone)).toEqual(readComparablePlan(oldPhone));
+});
+
+test('a backup that was zipped again is added from Settings beside the current plan', async () => {
+  const oldPhone = await createFullPlanContext({ text: 'Mom' });
+  const deflatedBytes = zipEntries(await unzipEntries((await backUpPlan(oldPhone)).bytes));
+  const newPhone = await launchApp();
+
+  await press('Settings');
+  await press('Restore from a backup');
+  await chooseBackup(newPhone, deflatedBytes);
+
+  expect(readRows(newPhone, 'plans').map(({ name }) => name)).toEqual(['Plan for Dad', 'Mom']);
+  expect(readComparablePlan(newPhone)).toEqual(readComparablePlan(oldPhone));
+});
+
+test('the date is recorded only when the user confirms that the file was saved', async () => {
+  const context = await openBackupScreen(await createFullPlanContext());
+  await press('Back up this plan');
+  expect(readRows(context, 'plans')[0].lastBackupAt).toBeNull();
+
+  await press('Yes, it is saved');
+
+  expect(screen.getByRole('button', { name: /^Back up this plan,.*Today/ })).toBeOnTheScreen();
+});
+
+test('the share sheet can be opened again', async () => {
+  const context = await openBackupScreen(await createFullPlanContext());
+  await press('Back up this plan');
+  await press('Save or send it again');
+
+  expect(context.platform.sharing.sharedFiles).toHaveLength(2);
+});
+
+test('a file that is no longer on the phone is named', async () => {
+  const { platform } = await openBackupScreen(await createFullPlanContext({ text: 'Will' }));
+  await platform.files.deleteFile(platform.files.getPrivateUri(DOCUMENT_PATH));
+
+  await press('Back up this plan');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/1 file could not be included.*“Will”/);
+});
+
+test.each(['Cancel', 'Back'])('%s stops a backup, which leaves no file', async (buttonName) => {
+  const { platform } = await openBackupScreen(await createLargePlanContext());
+  slowDownTransfers();
+  await press('Back up this plan');
+  expect(screen.getByRole('progressbar', { name: /^Making your backup, [1-9]/ })).toBeOnTheScreen();
+
+  await press(buttonName);
+  await resumeTransfer();
+
+  expect(platform.sharing.sharedFiles).toEqual([]);
+  expect(platform.files.listCachePaths()).toEqual([]);
+  expect(platform.dialogs.getOpenDialog()).toBeNull();
+});
+
+test('Cancel stops a restore, which changes nothing', async () => {
+  const { bytes } = await backUpPlan(await createLargePlanContext());
+  const context = await launchApp({ plans: [] });
+  const stateBefore = readDeviceState(context);
+  await press('Restore from a backup');
+  slowDownTransfers();
+  await chooseBackup(context, bytes);
+
+  await press('Cancel');
+  await resumeTransfer();
+
+  expect(screen.getByRole('button', { name: 'Choose a backup' })).toBeOnTheScreen();
+  expect(readDeviceState(context)).toEqual(stateBefore);
+});
+
+test('a damaged backup gets a message that names the cause', async () => {
+  const { bytes } = await backUpPlan(await createFullPlanContext());
+  bytes[Buffer.from(bytes).indexOf('receipt bytes')] ^= 1;
+  const context = await launchApp({ plans: [] });
+
+  await press('Restore from a backup');
+  await chooseBackup(context, bytes);
+
+  expect(context.platform.dialogs.getOpenDialog()).toMatchObject({
+    title: 'Nothing was restored',
+    message: expect.stringContaining('Part of this backup is damaged'),
+  });
+});
