@@ -20,6 +20,10 @@ const NODE_ONLY_GLOBALS = [
   'Worker',
 ];
 
+let clockSpy;
+
+afterEach(() => clockSpy?.mockRestore());
+
 beforeAll(() => {
   for (const name of NODE_ONLY_GLOBALS) delete globalThis[name];
 });
@@ -43,11 +47,11 @@ function createLargePlanContext() {
 /** Makes each chunk seem slow, so that a transfer waits on a fake timer after every one. */
 function slowDownTransfers() {
   let nowMs = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
+  clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 100));
 }
 
-function resumeTransfer() {
-  return act(() => jest.advanceTimersByTimeAsync(100));
+function advanceTransfer() {
+  return act(() => jest.advanceTimersToNextTimerAsync(30));
 }
 
 test('a plan that is backed up comes back whole on an empty install', async () => {
@@ -111,10 +115,11 @@ test.each(['Cancel', 'Back'])('%s stops a backup, which leaves no file', async (
   const { platform } = await openBackupScreen(await createLargePlanContext());
   slowDownTransfers();
   await press('Back up this plan');
+  await advanceTransfer();
   expect(screen.getByRole('progressbar', { name: /^Making your backup, [1-9]/ })).toBeOnTheScreen();
 
   await press(buttonName);
-  await resumeTransfer();
+  await advanceTransfer();
 
   expect(platform.sharing.sharedFiles).toEqual([]);
   expect(platform.files.listCachePaths()).toEqual([]);
@@ -130,7 +135,7 @@ test('Cancel stops a restore, which changes nothing', async () => {
   await chooseBackup(context, bytes);
 
   await press('Cancel');
-  await resumeTransfer();
+  await advanceTransfer();
 
   expect(screen.getByRole('button', { name: 'Choose a backup' })).toBeOnTheScreen();
   expect(readDeviceState(context)).toEqual(stateBefore);
