@@ -10,40 +10,11 @@ import { useEraseRecovery } from '@/hooks/plans/useEraseRecovery';
 import { useRevokeRetries } from '@/hooks/shareLinks/useRevokeRetries';
 import { useClockTicks } from '@/hooks/useClockTicks';
 import type { StackParamList } from '@/lib/types/routes';
-import { TaskEditScreen } from '@/screens/checklist/TaskEditScreen';
-import { FirstRunScreen } from '@/screens/FirstRunScreen';
 
-import { BACKUP_ROUTES } from './routes/backupRoutes';
-import { DOCUMENT_ROUTES } from './routes/documentRoutes';
-import { EXPENSE_ROUTES } from './routes/expenseRoutes';
-import { EXPORT_ROUTES } from './routes/exportRoutes';
-import { GUIDANCE_ROUTES } from './routes/guidanceRoutes';
-import { LINK_ROUTES } from './routes/linkRoutes';
-import { SETTINGS_ROUTES } from './routes/settingsRoutes';
-import { VENDOR_ROUTES } from './routes/vendorRoutes';
-import type { StackRoutes } from './StackRoutes';
-import { TabNavigator } from './TabNavigator';
+import { FIRST_RUN_ROUTES, PLAN_ROUTES } from './stackRoutes';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
-
-const FIRST_RUN_ROUTES: StackRoutes = {
-  FirstRun: { component: FirstRunScreen },
-  ...(BACKUP_ROUTES.Restore && { Restore: BACKUP_ROUTES.Restore }),
-};
-
-const PLAN_ROUTES: StackRoutes = {
-  Tabs: { component: TabNavigator },
-  TaskEdit: { component: TaskEditScreen, isModal: true },
-  ...EXPENSE_ROUTES,
-  ...VENDOR_ROUTES,
-  ...DOCUMENT_ROUTES,
-  ...GUIDANCE_ROUTES,
-  ...SETTINGS_ROUTES,
-  ...LINK_ROUTES,
-  ...BACKUP_ROUTES,
-  ...EXPORT_ROUTES,
-};
 
 export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme();
