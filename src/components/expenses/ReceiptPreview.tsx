@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { Touchable } from '@/components/buttons/Touchable';
+import { FileImage } from '@/components/files/FileImage';
 import { AppText } from '@/components/text/AppText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -33,11 +33,7 @@ export function ReceiptPreview({ receipt }: ReceiptPreviewProps): ReactNode {
         {isPdf ? (
           <AppIcon name="document-text-outline" size={28} />
         ) : (
-          <Image
-            source={files.getImageSource(uri)}
-            cachePolicy="none"
-            style={{ width: '100%', height: '100%' }}
-          />
+          <FileImage uri={uri} style={{ width: '100%', height: '100%' }} />
         )}
       </View>
       <View className="flex-1">

@@ -14,7 +14,7 @@ export function HeaderTitle({ title }: HeaderTitleProps): ReactNode {
       variant="heading"
       numberOfLines={2}
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      className="flex-1"
+      className="min-w-0 flex-1"
     >
       {title}
     </AppText>

@@ -13,6 +13,8 @@ import {
   pressDialogButton,
 } from '@tests/support/userActions';
 
+import { getTask } from '@/storage/tasks';
+
 async function openForm(buttonName, tasks = []) {
   const context = await launchApp({ tasks });
   await openTab('Checklist');
@@ -110,6 +112,38 @@ describe('closing with edits', () => {
     await pressDialogButton(await closeEditedForm(), 'Discard');
 
     expect(getLabels('checkbox')).toEqual(['A']);
+  });
+});
+
+describe('after Wishes moves the due date of the open task', () => {
+  async function moveServiceDate() {
+    const task = createTask({ title: 'A', templateKey: 'choose-readings-and-music' });
+    const context = await openForm('A', [task]);
+    await fillField('Notes', 'Psalm 23');
+    await press('Open wishes');
+    await pickDate('Service date', '2027-01-20');
+    await press('Back');
+    return { context, taskId: task.id };
+  }
+
+  test('Save keeps both the new date and the typed notes', async () => {
+    const { context, taskId } = await moveServiceDate();
+
+    await press('Save');
+
+    expect(getTask(context.database, taskId)).toMatchObject({
+      notes: 'Psalm 23',
+      dueDate: '2027-01-18',
+      isDueSetByUser: false,
+    });
+  });
+
+  test('Close still asks about the typed notes', async () => {
+    const { context } = await moveServiceDate();
+
+    await press('Close');
+
+    expect(context.platform.dialogs.getOpenDialog().title).toBe('Discard your changes?');
   });
 });
 

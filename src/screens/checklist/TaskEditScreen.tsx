@@ -16,7 +16,7 @@ import { useTaskWrites } from '@/hooks/checklist/useTaskWrites';
 import { useAction } from '@/hooks/useAction';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useFormModal } from '@/hooks/useFormModal';
-import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
+import { useLiveRecord } from '@/hooks/useLiveRecord';
 import {
   getEmptyTaskFormValues,
   getTaskFormValues,
@@ -27,15 +27,17 @@ import type { ScreenProps } from '@/lib/types/routes';
 export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
   const { addTask, editTask, deleteTask } = useTaskWrites();
   const { askConfirmation } = useDialogs();
-  const task = useRecordSnapshot(tasksAtom, route.params.taskId);
+  const task = useLiveRecord(tasksAtom, route.params.taskId);
   const personNamesById = useAtomValue(personNamesByIdAtom);
   const currentPhase = useAtomValue(nextStepAtom)?.phase ?? 'immediate';
 
   const form = useForm({
     resolver: valibotResolver(taskFormSchema),
-    defaultValues: task
+    // Wishes opens above this form and can move the due date, so unedited fields follow the row.
+    values: task
       ? getTaskFormValues(task, personNamesById.get(task.assigneeId))
       : getEmptyTaskFormValues(currentPhase),
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { handleSave, saveAndNavigate, closeForm } = useFormModal(form, (details) =>
     task ? editTask(task.id, details) : addTask(details),

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
+import { RoundButton } from '@/components/buttons/RoundButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { MissingFileState } from '@/components/files/MissingFileState';
 import { PdfPasswordForm } from '@/components/files/PdfPasswordForm';
@@ -59,7 +60,11 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNod
   }
 
   return (
-    <ScreenFrame variant="page" title={title}>
+    <ScreenFrame
+      variant="page"
+      title={title}
+      headerButton={<RoundButton icon="share-outline" label="Send file" onPress={sendFile} />}
+    >
       <View className="flex-1 gap-1 pt-2.5" style={{ paddingBottom: bottomInset + 4 }}>
         {getFileKind(mimeType) === 'pdf' ? (
           <PdfViewer uri={uri} password={password} onError={setFailure} />
