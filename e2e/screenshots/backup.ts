@@ -11,6 +11,7 @@ test('backup and restore', async ({ app, page }) => {
   ]);
   await app.saveScreenshot('backup-confirmation');
   await app.press('Yes, it is saved');
+  await page.getByText('This plan is backed up').waitFor({ state: 'detached' });
 
   await app.press('Restore from a backup');
   await app.saveScreenshot('restore');
@@ -20,6 +21,6 @@ test('backup and restore', async ({ app, page }) => {
   ]);
   await app.saveScreenshot('restore-progress');
   await fileChooser.setFiles(await download.path());
-  await page.getByText(/^Restored/).waitFor();
+  await page.getByText('The plan is restored').waitFor();
   await app.saveScreenshot('restore-finished');
 });

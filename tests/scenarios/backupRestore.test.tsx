@@ -11,7 +11,7 @@ import { launchApp, renderApp } from '@tests/support/launchApp';
 import { press } from '@tests/support/userActions';
 import { unzipEntries, zipEntries } from '@tests/support/zipArchives';
 
-/** A phone lacks these globals, or has a version that cannot hold bytes. The presets supply Expo's streams. */
+/** A phone lacks these globals or has a partial version. The presets supply Expo's streams. */
 const NODE_ONLY_GLOBALS = [
   'Blob',
   'Response',
@@ -66,7 +66,7 @@ test('a plan that is backed up comes back whole on an empty install', async () =
   await press('Restore from a backup');
   await chooseBackup(newPhone, sharedFile.bytes);
 
-  expect(screen.getByText('Restored “José”')).toBeOnTheScreen();
+  expect(screen.getByText('The plan is restored')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   expect(readComparablePlan(newPhone)).toEqual(readComparablePlan(oldPhone));
 });

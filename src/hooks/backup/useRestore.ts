@@ -23,7 +23,7 @@ export function useRestore(): TransferState & { pickAndRestore(): Promise<void> 
       const file = result.status === 'picked' ? result.files[0] : undefined;
       return file && restoreBackup(context, file, options);
     });
-    if (plan) showToast(`Restored “${plan.name}”`);
+    if (plan) showToast('The plan is restored');
   });
 
   return { ...transferState, pickAndRestore };

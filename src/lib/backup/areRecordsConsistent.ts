@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/groupBy';
 import { sumAmounts } from '@/lib/money/sumAmounts';
 
 import type { PlanRecords } from './planRecords';
@@ -65,13 +66,13 @@ function hasCompatibleColumns({ tasks, expenses, quoteItems }: PlanRecords): boo
 }
 
 function hasValidTotals({ expenses, payments, repayments }: PlanRecords): boolean {
-  const paidByExpenseId = new Map<string, number>();
-  for (const { expenseId, amountMinorUnits } of payments) {
-    paidByExpenseId.set(expenseId, (paidByExpenseId.get(expenseId) ?? 0) + amountMinorUnits);
-  }
+  const paymentsByExpenseId = groupBy(payments, (payment) => payment.expenseId);
   return (
     Number.isSafeInteger(sumAmounts(expenses) + sumAmounts(repayments)) &&
-    expenses.every(({ id, amountMinorUnits }) => (paidByExpenseId.get(id) ?? 0) <= amountMinorUnits)
+    expenses.every(
+      ({ id, amountMinorUnits }) =>
+        sumAmounts(paymentsByExpenseId.get(id) ?? []) <= amountMinorUnits,
+    )
   );
 }
 

@@ -68,15 +68,13 @@ function generateRows(table, { minLength = 0, maxLength = 6, getOverrides = () =
     const value = generateValue(name, column);
     return [name, column.notNull ? value : fc.option(value, { freq: 3 })];
   });
-  return fc
-    .array(fc.record(Object.fromEntries(columns)), { minLength, maxLength })
-    .map((rows) =>
-      rows.map((row, index) => ({
-        ...row,
-        id: `${getTableName(table)}-${index}`,
-        ...getOverrides(row),
-      })),
-    );
+  return fc.array(fc.record(Object.fromEntries(columns)), { minLength, maxLength }).map((rows) =>
+    rows.map((row, index) => ({
+      ...row,
+      id: `${getTableName(table)}-${index}`,
+      ...getOverrides(row),
+    })),
+  );
 }
 
 const planRows = fc.record({
