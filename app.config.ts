@@ -99,6 +99,8 @@ export default function getAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // An app built with the iOS 27 SDK crashes at launch unless it uses the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-image-picker',
         {

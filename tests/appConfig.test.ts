@@ -161,6 +161,12 @@ describe('Android', () => {
 describe('iOS', () => {
   const { infoPlist } = ios;
 
+  test('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   test("explains the camera and photo permissions in the app's words, and asks for no others", () => {
     const usageEntries = Object.entries(infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription'),
