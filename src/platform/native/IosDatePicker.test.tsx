@@ -1,8 +1,9 @@
 import '@tests/support/nativeModules/reactNativeModules';
 
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IosDatePicker } from './IosDatePicker';
 
@@ -34,6 +35,14 @@ test('shows the label as a heading', () => {
   renderPicker();
 
   expect(screen.getByRole('heading', { name: 'Due date' })).toBeOnTheScreen();
+});
+
+test('measures the safe area inside its own modal', () => {
+  renderPicker();
+
+  const provider = screen.UNSAFE_getByType(Modal).findByType(SafeAreaProvider);
+
+  expect(within(provider).getByRole('heading', { name: 'Due date' })).toBeOnTheScreen();
 });
 
 test.each(['Cancel', 'Done'])('%s is a 48 pt target', (name) => {

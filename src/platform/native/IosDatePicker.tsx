@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, useColorScheme, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { PALETTES } from '@/lib/design/colors';
 
@@ -19,7 +19,6 @@ export function IosDatePicker({
 }: DatePickerProps): ReactElement {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const isMotionReduced = useReducedMotion();
-  const insets = useSafeAreaInsets();
   const isClosedRef = useRef(false);
   // The control shows `maximumDate` in place of a later value without reporting a change.
   const [value, setValue] = useState(
@@ -48,44 +47,48 @@ export function IosDatePicker({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={handleCancel}
     >
-      <View style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={handleCancel} />
-        <View
-          aria-modal
-          style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
-          onAccessibilityEscape={handleCancel}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" style={[styles.title, { color: palette.text }]}>
-              {label}
-            </Text>
-            <DateTimePicker
-              testID="date-time-control"
-              mode={mode}
-              display={mode === 'date' ? 'inline' : 'spinner'}
-              value={value}
-              maximumDate={maximumDate}
-              accentColor={palette.primary}
-              themeVariant={colorScheme}
-              onValueChange={(_event, selectedValue) => setValue(selectedValue)}
-            />
-          </ScrollView>
-          <View style={styles.buttons}>
-            <SheetButton
-              label="Cancel"
-              color={palette.text}
-              backgroundColor={palette.surfaceMuted}
-              onPress={handleCancel}
-            />
-            <SheetButton
-              label="Done"
-              color={palette.onPrimary}
-              backgroundColor={palette.primary}
-              onPress={handleDone}
-            />
-          </View>
-        </View>
-      </View>
+      {/* The sheet covers the window, whose insets differ from those of a modal screen. */}
+      <SafeAreaProvider>
+        <SafeAreaView edges={['top']} style={styles.backdrop}>
+          <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={handleCancel} />
+          <SafeAreaView
+            accessibilityViewIsModal
+            edges={['bottom']}
+            style={[styles.sheet, { backgroundColor: palette.surface }]}
+            onAccessibilityEscape={handleCancel}
+          >
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <Text role="heading" style={[styles.title, { color: palette.text }]}>
+                {label}
+              </Text>
+              <DateTimePicker
+                testID="date-time-control"
+                mode={mode}
+                display={mode === 'date' ? 'inline' : 'spinner'}
+                value={value}
+                maximumDate={maximumDate}
+                accentColor={palette.primary}
+                themeVariant={colorScheme}
+                onValueChange={(_event, selectedValue) => setValue(selectedValue)}
+              />
+            </ScrollView>
+            <View style={styles.buttons}>
+              <SheetButton
+                label="Cancel"
+                color={palette.text}
+                backgroundColor={palette.surfaceMuted}
+                onPress={handleCancel}
+              />
+              <SheetButton
+                label="Done"
+                color={palette.onPrimary}
+                backgroundColor={palette.primary}
+                onPress={handleDone}
+              />
+            </View>
+          </SafeAreaView>
+        </SafeAreaView>
+      </SafeAreaProvider>
     </Modal>
   );
 }
