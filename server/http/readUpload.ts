@@ -14,6 +14,8 @@ export function readUpload(request: FastifyRequest): Upload {
   async function* readContent(): AsyncGenerator<Buffer> {
     let sizeBytes = 0;
     try {
+      // The parser would wait forever for a request that closed while the store was opening a file.
+      if (request.raw.readableAborted) throw new HttpError(400, 'the request was aborted');
       for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
         if (part.type === 'field') {
           if (part.fieldname === 'mimeType') mimeType = parseMimeType(part.value);

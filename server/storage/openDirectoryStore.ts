@@ -67,6 +67,7 @@ export async function openDirectoryStore(directory: string): Promise<ObjectStore
         await syncDirectory(directory);
       } catch (error) {
         await rm(temporaryPath, { force: true });
+        await rm(path, { force: true });
         throw hasErrorCode(error, 'ENOSPC', 'EDQUOT') ? new DiskFullError() : error;
       }
     },

@@ -1,7 +1,8 @@
 import { readdirSync, writeFileSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import fsPromises from 'node:fs/promises';
 import { extname, join } from 'node:path';
 
+import { getFileHandlePrototype } from './support/getFileHandlePrototype';
 import {
   createShare,
   downloadFile,
@@ -19,13 +20,6 @@ import { waitUntil } from './support/waitUntil';
 
 afterEach(() => jest.restoreAllMocks());
 afterEach(runCleanups);
-
-/** Node does not export the FileHandle class. */
-async function getFileHandlePrototype() {
-  const handle = await open(__filename);
-  await handle.close();
-  return Object.getPrototypeOf(handle);
-}
 
 function createSystemError(code) {
   return Object.assign(new Error(code), { code });
@@ -55,6 +49,17 @@ test('replies 500 and keeps nothing when fsync fails', async () => {
   expect(readdirSync(server.dataDirectory)).toEqual([]);
 });
 
+test('keeps nothing when the directory cannot be synced after the rename', async () => {
+  const server = await startTestServer();
+  jest
+    .spyOn(await getFileHandlePrototype(), 'sync')
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValue(createSystemError('EIO'));
+
+  expect((await uploadFile(server.url)).status).toBe(500);
+  expect(readdirSync(server.dataDirectory)).toEqual([]);
+});
+
 test('replies 507 and keeps nothing when the disk is full', async () => {
   const server = await startTestServer();
   const prototype = await getFileHandlePrototype();
@@ -74,6 +79,23 @@ test('keeps nothing of an aborted upload', async () => {
 
   await waitUntil(() => !readdirSync(server.dataDirectory).some((name) => name.endsWith('.tmp')));
   expect(readdirSync(server.dataDirectory)).toEqual([]);
+});
+
+test('keeps nothing of an upload that is aborted before its body is read', async () => {
+  const server = await startTestServer();
+  const upload = startPartialUpload(server.url, 100);
+  const { open } = fsPromises;
+  let isAborted = false;
+  jest.spyOn(fsPromises, 'open').mockImplementationOnce(async (...args) => {
+    const file = await open(...args);
+    upload.abort();
+    // The server sees the abort before it answers this later request.
+    await fetch(`${server.url}/health`);
+    isAborted = true;
+    return file;
+  });
+
+  await waitUntil(() => isAborted && readdirSync(server.dataDirectory).length === 0);
 });
 
 test('serves a link after a restart', async () => {
