@@ -23,19 +23,23 @@ export function createQuota(limitBytes: number): Quota {
     let reservedBytes = 0;
     let isReleased = false;
 
+    function release(): void {
+      if (!isReleased) totalReservedBytes -= reservedBytes;
+      isReleased = true;
+    }
+
     return {
       addBytes(byteCount) {
         if (isReleased) throw new Error('the reservation has been released');
         if (storedBytes + totalReservedBytes + byteCount > limitBytes) {
+          // Holding the space until the store has cleaned up would fail every other upload too.
+          release();
           throw new QuotaExceededError();
         }
         reservedBytes += byteCount;
         totalReservedBytes += byteCount;
       },
-      release() {
-        isReleased = true;
-        totalReservedBytes -= reservedBytes;
-      },
+      release,
     };
   }
 

@@ -46,6 +46,7 @@ export function createShareService({
   getNowMs,
 }: ShareServiceOptions): ShareService {
   const quota = createQuota(quotaBytes);
+  let totalUploadedBytes = 0;
 
   async function createShare(upload: Upload): Promise<CreatedShare> {
     const remotePath = generateRemotePath();
@@ -67,6 +68,7 @@ export function createShareService({
     try {
       await store.writeObject(deriveObjectName(token), encryptUpload());
       quota.addStoredBytes(sizeBytes + TRAILER_SIZE_BYTES);
+      totalUploadedBytes += sizeBytes + TRAILER_SIZE_BYTES;
     } finally {
       reservation.release();
     }
@@ -102,12 +104,14 @@ export function createShareService({
   async function cleanUpStore(): Promise<void> {
     // An object's own expiry is encrypted, so its age decides here.
     const expiryCutoff = new Date(getNowMs() - retentionMs);
+    const uploadedBytesAtStart = totalUploadedBytes;
     let storedBytes = 0;
     for await (const { name, sizeBytes, modifiedAt } of store.listObjects()) {
       if (modifiedAt <= expiryCutoff) await store.deleteObject(name);
       else storedBytes += sizeBytes;
     }
-    quota.setStoredBytes(storedBytes);
+    // The listing can miss an upload that finished while it ran.
+    quota.setStoredBytes(storedBytes + totalUploadedBytes - uploadedBytesAtStart);
     await store.removeIncompleteWrites?.(new Date(getNowMs() - 2 * MAX_UPLOAD_DURATION_MS));
   }
 
