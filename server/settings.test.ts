@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import { join } from 'node:path';
 
 import { parseSettings } from './settings';
@@ -32,6 +33,19 @@ test('ignores whitespace around a value', () => {
   expect(parseSettings({ PORT: ' 9000\r' }).port).toBe(9000);
 });
 
+test.each([
+  ['SHARE_DATA_DIRECTORY', '"/srv/shares"', '/srv/shares'],
+  ['SHARE_DATA_DIRECTORY', '~/shares', join(homedir(), 'shares')],
+  ['PORT', "'9000'", '9000'],
+  ['HOST', '[::1]', '::1'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8 ::1,', '10.0.0.0/8,::1'],
+])('reads %s=%s like its plain form', (name, value, plainValue) => {
+  const environment = { PUBLIC_BASE_URL: 'https://share.example' };
+  expect(parseSettings({ ...environment, [name]: value })).toEqual(
+    parseSettings({ ...environment, [name]: plainValue }),
+  );
+});
+
 test('keeps the default data directory wherever the command was run', () => {
   expect(parseSettings({ INIT_CWD: '/srv' }).dataDirectory).toBe(join(__dirname, 'data'));
 });
@@ -60,6 +74,8 @@ test.each([
   [{ HOST: '0.0.0.0' }, 'PUBLIC_BASE_URL is required'],
   [{ TRUSTED_PROXIES: '10.0.0.0/8, ::1' }, 'PUBLIC_BASE_URL is required'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must be IP addresses'],
+  [{ TRUSTED_PROXIES: '10.0.0.0/99' }, 'TRUSTED_PROXIES must be IP addresses'],
+  [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'CIDR ranges other than /0'],
 ])('rejects %j', (environment, expectedMessage) => {
   expect(() => parseSettings(environment)).toThrow(expectedMessage);
 });

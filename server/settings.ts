@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+import { homedir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 
 import * as v from 'valibot';
@@ -24,7 +26,7 @@ export type Settings = {
   port: number;
   /** Has no trailing slash. Null means the listening address. */
   publicBaseUrl: string | null;
-  trustedProxies: string | null;
+  trustedProxies: string[] | null;
   retentionMs: number;
   quotaBytes: number;
   uploadsPerHour: number;
@@ -62,19 +64,20 @@ const publicBaseUrlSchema = v.pipe(
   v.transform((url) => url.href.replace(/\/+$/, '')),
 );
 
+const trustedProxiesSchema = v.pipe(
+  v.string(),
+  v.transform((text) => text.split(/[\s,]+/).filter((range) => range !== '')),
+  v.everyItem(
+    isAddressRange,
+    'must be IP addresses or CIDR ranges other than /0, separated by commas',
+  ),
+);
+
 const serverSchema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
   PORT: v.optional(createIntegerSchema(0, 65_535), '8080'),
   PUBLIC_BASE_URL: v.optional(publicBaseUrlSchema),
-  TRUSTED_PROXIES: v.optional(
-    v.pipe(
-      v.string(),
-      v.check(
-        (text) => text.split(',').every(isAddressRange),
-        'must be IP addresses or CIDR ranges, separated by commas',
-      ),
-    ),
-  ),
+  TRUSTED_PROXIES: v.optional(trustedProxiesSchema),
   SHARE_DATA_DIRECTORY: v.optional(v.string(), DEFAULT_DATA_DIRECTORY),
   SHARE_RETENTION_DAYS: v.optional(createIntegerSchema(1, 3650), '30'),
   SHARE_QUOTA_MB: v.optional(createIntegerSchema(1, 1_000_000_000), '10240'),
@@ -93,7 +96,19 @@ const s3Schema = v.object(
 );
 
 function isAddressRange(text: string): boolean {
-  return v.is(v.pipe(v.string(), v.ip()), text.trim().replace(/\/\d{1,3}$/, ''));
+  const [, address = '', prefixLength] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength ?? 0) <= (ipVersion === 4 ? 32 : 128);
+}
+
+/** `docker run --env-file` keeps the quotes around a value. */
+function removeQuotes(text: string): string {
+  return text.replace(/^(["'])(.*)\1$/, '$2');
+}
+
+/** Only a shell expands `~`, and a process supervisor uses none. */
+function expandHomeDirectory(path: string): string {
+  return path.startsWith('~/') ? join(homedir(), path.slice(2)) : path;
 }
 
 function parseVariables<Schema extends v.GenericSchema>(
@@ -124,7 +139,7 @@ export function parseS3Settings(variables: Environment): S3Settings {
 export function parseSettings(environment: Environment): Settings {
   const variables: Environment = Object.fromEntries(
     Object.entries(environment)
-      .map(([name, value]) => [name, value?.trim()])
+      .map(([name, value]) => [name, removeQuotes(value?.trim() ?? '')])
       .filter(([, value]) => value),
   );
   const values = parseVariables(serverSchema, variables);
@@ -137,7 +152,8 @@ export function parseSettings(environment: Environment): Settings {
   const usesS3 = Object.keys(s3Schema.entries).some((name) => name in variables);
 
   return {
-    host: values.HOST,
+    // An IPv6 address has brackets in a URL, but none as a listening address.
+    host: values.HOST.replace(/^\[(.+)\]$/, '$1'),
     port: values.PORT,
     publicBaseUrl: values.PUBLIC_BASE_URL ?? null,
     trustedProxies: values.TRUSTED_PROXIES ?? null,
@@ -145,7 +161,10 @@ export function parseSettings(environment: Environment): Settings {
     quotaBytes: values.SHARE_QUOTA_MB * BYTES_PER_MB,
     uploadsPerHour: values.SHARE_UPLOADS_PER_HOUR,
     // `npm run` changes the working directory and keeps the operator's in INIT_CWD.
-    dataDirectory: resolve(variables.INIT_CWD ?? '.', values.SHARE_DATA_DIRECTORY),
+    dataDirectory: resolve(
+      variables.INIT_CWD ?? '.',
+      expandHomeDirectory(values.SHARE_DATA_DIRECTORY),
+    ),
     s3: usesS3 ? parseS3Settings(variables) : null,
   };
 }
