@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 
+import { HttpError } from '../errors';
 import type { Settings } from '../settings';
 import { MAX_UPLOAD_DURATION_MS, type ShareService } from '../shares/createShareService';
 import { createLoggerOptions, type LogStream } from './createLoggerOptions';
@@ -26,8 +27,10 @@ export async function createApp(
     frameworkErrors: (_error, _request, reply) => sendNotFoundPage(reply),
   });
 
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
     reply.headers(SECURITY_HEADERS);
+    // A reset connection has no address, which the rate limiter would report as a server error.
+    if (!request.socket.remoteAddress) throw new HttpError(400, 'the connection was reset');
   });
   app.setNotFoundHandler((_request, reply) => sendNotFoundPage(reply));
   app.setErrorHandler(sendError);

@@ -8,7 +8,7 @@ import { getFileHeaders } from './headers';
 import { readUpload } from './readUpload';
 
 /** A link copied out of a sentence often ends with its punctuation. */
-const TRAILING_PUNCTUATION = /[\s.,;:!)\]>'"]+$/;
+const TRAILING_PUNCTUATION = /[\W_]+$/;
 
 export function registerShareRoutes(
   app: FastifyInstance,
@@ -31,6 +31,8 @@ export function registerShareRoutes(
   app.get<{ Params: { token: string } }>('/s/:token', async (request, reply) => {
     const share = await shares.openShare(request.params.token.replace(TRAILING_PUNCTUATION, ''));
     if (!share) return sendNotFoundPage(reply);
+    // Link previews send HEAD, for which Fastify would decrypt the whole file and discard it.
+    if (request.method === 'HEAD') share.content.destroy();
     return reply
       .headers(getFileHeaders(share.mimeType))
       .header('content-length', share.sizeBytes)

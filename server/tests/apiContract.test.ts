@@ -139,10 +139,13 @@ describe.each(Object.entries(TARGETS))('%s', (_name, startTarget) => {
     expect(await response.text()).toContain('ask the sender for a new link');
   });
 
-  test('answers a second deletion with 404', async () => {
+  test('answers a second deletion with a 404 that the app can tell from that of a proxy', async () => {
     const { remotePath } = await createShare(uploadUrl);
     await deleteShare(linkUrl, remotePath);
-    expect((await deleteShare(linkUrl, remotePath)).status).toBe(404);
+
+    const response = await deleteShare(linkUrl, remotePath);
+    expect(response.status).toBe(404);
+    expect(await response.json()).toEqual({ message: 'no share has this remotePath' });
   });
 
   test("does not let a recipient delete with the link's token", async () => {

@@ -1,8 +1,11 @@
+import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 
 import { createShare, deleteShare, uploadFile } from './support/shareRequests';
 import { startTestServer } from './support/startTestServer';
 import { listFilePaths, runCleanups } from './support/testResources';
+import { waitUntil } from './support/waitUntil';
 
 let server;
 let share;
@@ -48,4 +51,17 @@ test("logs a storage error's code without its path", async () => {
   await uploadFile(server.url);
   expect(server.logLines.join('')).toContain('ENOENT');
   expect(server.logLines.join('')).not.toContain(server.dataDirectory);
+});
+
+test('logs no server error for an upload whose connection is reset at once', async () => {
+  server.logLines.length = 0;
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(socket, 'connect');
+
+  socket.write('POST /shares HTTP/1.1\r\nHost: localhost\r\nContent-Length: 100\r\n\r\n');
+  socket.resetAndDestroy();
+
+  await waitUntil(() => server.logLines.join('').includes('incoming request'));
+  await server.close();
+  expect(server.logLines.join('')).not.toContain('request failed');
 });

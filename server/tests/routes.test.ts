@@ -4,15 +4,18 @@ import { sendHttpRequest } from '@dev/fakes/sendHttpRequest';
 import FormData from 'form-data';
 
 import { NOT_FOUND_PAGE } from '../http/pages';
+import { getFileHandlePrototype } from './support/getFileHandlePrototype';
 import { createShare, downloadFile, PDF_CONTENT, uploadFile } from './support/shareRequests';
 import { startTestServer } from './support/startTestServer';
 import { runCleanups } from './support/testResources';
+import { waitUntil } from './support/waitUntil';
 
 let server;
 
 beforeEach(async () => {
   server = await startTestServer();
 });
+afterEach(() => jest.restoreAllMocks());
 afterEach(runCleanups);
 
 test('answers the health route', async () => {
@@ -38,7 +41,7 @@ test('does not build links from the Host header', async () => {
   expect(new URL(JSON.parse(body).url).origin).toBe(server.url);
 });
 
-test.each(['.', ').', '/', '%20', '?utm_source=mail'])(
+test.each(['.', ').', '”', '。', '\u200B', '*', '_', '/', '%20', '?utm_source=mail'])(
   'opens a link pasted with %j at its end',
   async (suffix) => {
     const { url } = await createShare(server.url);
@@ -49,6 +52,25 @@ test.each(['.', ').', '/', '%20', '?utm_source=mail'])(
 test("answers HEAD with the file's length", async () => {
   const { headers } = await fetch((await createShare(server.url)).url, { method: 'HEAD' });
   expect(headers.get('content-length')).toBe(String(PDF_CONTENT.length));
+});
+
+test('answers HEAD without reading the whole file', async () => {
+  const content = Buffer.alloc(8_000_000);
+  const { url } = await createShare(server.url, { content });
+  const streamSpy = jest.spyOn(await getFileHandlePrototype(), 'createReadStream');
+
+  await fetch(url, { method: 'HEAD' });
+
+  const stream = streamSpy.mock.results[0].value;
+  await waitUntil(() => stream.closed);
+  expect(stream.bytesRead).toBeLessThan(content.length);
+});
+
+test('answers a Range request with the whole file', async () => {
+  const { url } = await createShare(server.url);
+  const response = await fetch(url, { headers: { range: 'bytes=0-1' } });
+  expect(response.status).toBe(200);
+  expect(await response.text()).toBe(PDF_CONTENT);
 });
 
 test.each([
