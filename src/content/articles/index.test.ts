@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { DateTime } from 'luxon';
-
+import { parseDateTime, toCalendarDate } from '@/lib/dates/calendarDates';
 import { ARTICLE_TOPICS } from '@/lib/types/article';
 
 import { ARTICLES, findArticle } from '.';
@@ -40,6 +39,6 @@ describe.each(ARTICLES)('$id', ({ id, title, summary, writtenOn, bodyMarkdown })
   });
 
   test('has a valid calendar date in writtenOn', () => {
-    expect(DateTime.fromISO(writtenOn).toISODate()).toBe(writtenOn);
+    expect(toCalendarDate(parseDateTime(writtenOn))).toBe(writtenOn);
   });
 });
