@@ -6,18 +6,17 @@ import type { Database } from '@/platform/PlatformAdapters';
 
 import { countPlanRows } from './countPlanRows';
 import { documents } from './schema';
+import { selectRows } from './selectRows';
 import type { WriteContext } from './WriteContext';
 
 type NewDocument = Omit<StoredDocument, 'id' | 'planId' | 'createdAt' | 'updatedAt'>;
 
 /** Returns the documents of `planId`, newest first. */
 export function listDocuments(database: Database, planId: string): StoredDocument[] {
-  return database
-    .select()
-    .from(documents)
-    .where(eq(documents.planId, planId))
-    .orderBy(desc(documents.createdAt), desc(sql`rowid`))
-    .all();
+  return selectRows(database, documents, eq(documents.planId, planId), [
+    desc(documents.createdAt),
+    desc(sql`rowid`),
+  ]);
 }
 
 export function countDocuments(database: Database, planId: string): number {

@@ -4,16 +4,16 @@ import type { Expense } from '@/lib/types/expense';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { expenses } from './schema';
+import { selectRows } from './selectRows';
 import type { WriteContext } from './WriteContext';
 
 /** Returns the expenses of `planId`, newest first. */
 export function listExpenses(database: Database, planId: string): Expense[] {
-  return database
-    .select()
-    .from(expenses)
-    .where(eq(expenses.planId, planId))
-    .orderBy(desc(expenses.date), desc(expenses.createdAt))
-    .all();
+  return selectRows(database, expenses, eq(expenses.planId, planId), [
+    desc(expenses.date),
+    desc(expenses.createdAt),
+    desc(sql`rowid`),
+  ]);
 }
 
 export function sumExpenses(database: Database, planId: string): number {

@@ -4,15 +4,15 @@ import type { Payment } from '@/lib/types/expense';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { payments } from './schema';
+import { selectRows } from './selectRows';
 
 /** Returns the payments of `planId` by date, then in the order in which they were entered. */
 export function listPayments(database: Database, planId: string): Payment[] {
-  return database
-    .select()
-    .from(payments)
-    .where(eq(payments.planId, planId))
-    .orderBy(asc(payments.date), asc(payments.createdAt), sql`rowid`)
-    .all();
+  return selectRows(database, payments, eq(payments.planId, planId), [
+    asc(payments.date),
+    asc(payments.createdAt),
+    sql`rowid`,
+  ]);
 }
 
 export function insertPayment(database: Database, payment: Payment): void {

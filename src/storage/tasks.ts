@@ -4,16 +4,12 @@ import type { Task } from '@/lib/types/task';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { tasks } from './schema';
+import { selectRows } from './selectRows';
 import type { WriteContext } from './WriteContext';
 
 /** Returns the tasks of `planId` in ascending `position`. */
 export function listTasks(database: Database, planId: string): Task[] {
-  return database
-    .select()
-    .from(tasks)
-    .where(eq(tasks.planId, planId))
-    .orderBy(asc(tasks.position))
-    .all();
+  return selectRows(database, tasks, eq(tasks.planId, planId), [asc(tasks.position)]);
 }
 
 export function getTask(database: Database, taskId: string): Task {

@@ -5,10 +5,11 @@ import type { Database } from '@/platform/PlatformAdapters';
 
 import { countPlanRows } from './countPlanRows';
 import { expenses, vendors } from './schema';
+import { selectRows } from './selectRows';
 import type { WriteContext } from './WriteContext';
 
 export function listVendors(database: Database, planId: string): Vendor[] {
-  return database.select().from(vendors).where(eq(vendors.planId, planId)).all();
+  return selectRows(database, vendors, eq(vendors.planId, planId));
 }
 
 export function countVendors(database: Database, planId: string): number {
