@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -16,6 +15,7 @@ import {
   getExpenseFormValues,
 } from '@/lib/expenses/expenseFormValues';
 import type { LedgerEntry } from '@/lib/expenses/ledger';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import type { StackParamList } from '@/lib/types/routes';
 import type { PickedFile } from '@/platform/media';
 
@@ -44,7 +44,7 @@ export function useExpenseForm(params: StackParamList['ExpenseEdit']): ExpenseFo
   const today = useAtomValue(todayAtom);
 
   const form: ExpenseForm = useForm({
-    resolver: valibotResolver(createExpenseFormSchema({ moneyOptions, today, savedEntry })),
+    resolver: createFormResolver(createExpenseFormSchema({ moneyOptions, today, savedEntry })),
     defaultValues: savedEntry
       ? getExpenseFormValues(savedEntry, moneyOptions)
       : getEmptyExpenseFormValues(today, vendor),

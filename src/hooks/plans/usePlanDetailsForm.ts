@@ -1,10 +1,10 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import { type Control, useForm } from 'react-hook-form';
 
 import { todayAtom } from '@/atoms/clock';
 import { planAtom } from '@/atoms/plan';
 import { useFormModal } from '@/hooks/useFormModal';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import {
   createPlanDetailsSchema,
   getPlanFormValues,
@@ -25,7 +25,7 @@ export function usePlanDetailsForm(initialChanges?: Partial<PlanFormValues>): Pl
   const today = useAtomValue(todayAtom);
   const form = useForm({
     defaultValues: { ...getPlanFormValues(plan), ...initialChanges },
-    resolver: valibotResolver(createPlanDetailsSchema(today)),
+    resolver: createFormResolver(createPlanDetailsSchema(today)),
   });
   const formModal = useFormModal(form, editPlanDetails);
 

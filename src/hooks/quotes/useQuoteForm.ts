@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -10,6 +9,7 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useWrite } from '@/hooks/useWrite';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import {
   createQuoteFormSchema,
   getQuoteDetails,
@@ -55,7 +55,7 @@ export function useQuoteForm(
   const defaultValues = getQuoteFormValues(initialQuote, getCatalogItems(kind), moneyOptions);
   const form = useForm({
     mode: 'onChange',
-    resolver: valibotResolver(createQuoteFormSchema(moneyOptions)),
+    resolver: createFormResolver(createQuoteFormSchema(moneyOptions)),
     defaultValues,
   });
 
