@@ -1,11 +1,12 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+
+const { getBaseConfig } = require('../metro.base');
 
 const repositoryRoot = path.dirname(__dirname);
 
 module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
+  { ...getBaseConfig(__dirname), watchFolders: [repositoryRoot] },
   { input: path.join(repositoryRoot, 'global.css') },
 );

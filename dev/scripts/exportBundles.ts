@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 
+import { checkNativeBundles } from './checkNativeBundles';
 import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 // `--clear` is needed because Metro's cache does not notice a change in an inlined .md or .sql file.
@@ -13,6 +14,7 @@ function runExpoExport(options: string): void {
 
 function exportNative(): void {
   runExpoExport('--platform ios --platform android --source-maps --output-dir dist/native');
+  checkNativeBundles('dist/native');
 }
 
 // Expo writes only inside the project that it exports, which is dev/.
