@@ -59,9 +59,10 @@ export function createInMemoryFileStore({
   }
 
   function listPaths(directoryUri: string): string[] {
+    const prefix = `${directoryUri}/`;
     return [...chunksByUri.keys()]
-      .filter((uri) => uri.startsWith(`${directoryUri}/`))
-      .map((uri) => uri.slice(directoryUri.length + 1))
+      .filter((uri) => uri.startsWith(prefix))
+      .map((uri) => uri.slice(prefix.length))
       .sort();
   }
 

@@ -11,6 +11,7 @@ import { createBrowserPdfViewer } from './createBrowserPdfViewer';
 import { createBrowserPickers } from './createBrowserPickers';
 import { createBrowserSharing } from './createBrowserSharing';
 import { createCanvasImageProcessor } from './createCanvasImageProcessor';
+import { openBenchmarkStorage } from './openBenchmarkStorage';
 import { openPreviewStorage } from './openPreviewStorage';
 import { showBrowserDialog, showPhoneAction } from './showBrowserDialog';
 
@@ -22,11 +23,14 @@ const browserNetwork: NetworkMonitor = {
   },
 };
 
-/** Reads the optional query parameters `sample` and `shareApiUrl`. */
+/** Reads the optional query parameters `sample`, `benchmarkPlan` and `shareApiUrl`. */
 export async function createPreviewAdapters(query: URLSearchParams): Promise<PlatformAdapters> {
   const sampleName = query.get('sample');
   const shareApiUrl = query.get('shareApiUrl') ?? process.env.EXPO_PUBLIC_SHARE_API_URL ?? null;
-  const { database, files, isNew } = await openPreviewStorage(sampleName ?? 'default');
+  const benchmarkPlanName = query.get('benchmarkPlan');
+  const { database, files, isNew, adapters } = benchmarkPlanName
+    ? await openBenchmarkStorage(benchmarkPlanName)
+    : await openPreviewStorage(sampleName ?? 'default');
 
   const platform: PlatformAdapters = {
     connectDatabase: async () => database,
@@ -55,6 +59,7 @@ export async function createPreviewAdapters(query: URLSearchParams): Promise<Pla
     http: createFetchTransport(files, browserNetwork),
     DatePicker: BrowserDatePicker,
     PdfViewer: createBrowserPdfViewer(files),
+    ...adapters,
   };
 
   if (isNew && sampleName !== null) await insertSamplePlan(platform, sampleName);

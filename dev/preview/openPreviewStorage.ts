@@ -6,12 +6,18 @@ import { copyDatabaseFile, openSqlJs } from '@dev/fakes/openSqlJs';
 import { drizzle } from 'drizzle-orm/sql-js';
 import * as indexedDb from 'idb-keyval';
 
-import type { Database } from '@/platform/PlatformAdapters';
+import type { Database, PlatformAdapters } from '@/platform/PlatformAdapters';
 
 const DATABASE_KEY = 'database';
 const SAVE_DELAY_MS = 50;
 
-type PreviewStorage = { database: Database; files: InMemoryFileStore; isNew: boolean };
+export type PreviewStorage = {
+  database: Database;
+  files: InMemoryFileStore;
+  isNew: boolean;
+  /** Replace the preview's adapters of the same name. */
+  adapters?: Partial<PlatformAdapters>;
+};
 
 /** Opens the database and files of `profileName`, and saves each change to IndexedDB. */
 export async function openPreviewStorage(profileName: string): Promise<PreviewStorage> {

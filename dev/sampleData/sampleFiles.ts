@@ -34,6 +34,10 @@ async function drawJpeg(
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
+export function drawThumbnail(): Promise<Uint8Array> {
+  return drawJpeg(320, 240, (context) => context.fillRect(0, 0, 320, 240));
+}
+
 export function drawCertificate(): Promise<Uint8Array> {
   return drawJpeg(850, 1100, (context) => {
     context.fillStyle = '#fbf8ef';

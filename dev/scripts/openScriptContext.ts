@@ -11,11 +11,12 @@ import { openServiceContext, type ServiceContext } from '@/services/ServiceConte
 export function openScriptContext(
   sqlite: SqlJsDatabase,
   files: FileStore,
+  now = new Date('2027-01-07T18:00:00.000Z'),
 ): Promise<ServiceContext> {
   const platform: Partial<PlatformAdapters> = {
     connectDatabase: async () => drizzle(sqlite),
     generateId: () => randomUUID(),
-    clock: { getNow: () => new Date('2027-01-07T18:00:00.000Z') },
+    clock: { getNow: () => now },
     locale: { languageTag: 'en-US', currencyCode: 'USD', decimalSeparator: '.' },
     files,
   };

@@ -13,7 +13,7 @@ buildSync({
   outfile: bundlePath,
   bundle: true,
   platform: 'node',
-  external: ['sql.js'],
+  external: ['sql.js', '@playwright/test'],
   loader: { '.sql': 'text', '.md': 'text' },
 });
 const { status } = spawnSync(process.execPath, [bundlePath, ...scriptArguments], {
