@@ -98,6 +98,16 @@ test('keeps nothing of an upload that is aborted before its body is read', async
   await waitUntil(() => isAborted && readdirSync(server.dataDirectory).length === 0);
 });
 
+test('keeps nothing of an upload that outlasts the shutdown timeout', async () => {
+  const server = await startTestServer();
+  startPartialUpload(server.url);
+  await waitUntil(() => getDirectorySizeBytes(server.dataDirectory) > 0);
+
+  await server.close(10);
+
+  await waitUntil(() => readdirSync(server.dataDirectory).length === 0);
+});
+
 test('serves a link after a restart', async () => {
   const server = await startTestServer();
   const { token } = await createShare(server.url);

@@ -32,6 +32,16 @@ test('expires a link after SHARE_RETENTION_DAYS', async () => {
   expect((await fetch(share.url)).status).toBe(404);
 });
 
+test('does not extend a link when SHARE_RETENTION_DAYS is raised', async () => {
+  const { server, share } = await createAgedShare(8, { SHARE_RETENTION_DAYS: '7' });
+  await server.close();
+  const { url } = await startTestServer(
+    { SHARE_DATA_DIRECTORY: server.dataDirectory },
+    server.clock,
+  );
+  expect((await fetch(`${url}/s/${share.token}`)).status).toBe(404);
+});
+
 test('removes an expired file when its link is opened', async () => {
   const { server, share } = await createAgedShare(30);
   await fetch(share.url);

@@ -12,6 +12,7 @@ afterEach(runCleanups);
 
 describe('rate limit', () => {
   const ONE_UPLOAD_LIMIT = { SHARE_UPLOADS_PER_HOUR: '1' };
+  const TRUSTED_PROXY = { TRUSTED_PROXIES: '127.0.0.1', PUBLIC_BASE_URL: 'https://share.example' };
 
   async function uploadForwardedFile(server, clientAddress) {
     return (await uploadFile(server.url, { headers: { 'x-forwarded-for': clientAddress } })).status;
@@ -40,14 +41,16 @@ describe('rate limit', () => {
   });
 
   test('counts each client of a trusted proxy separately', async () => {
-    const server = await startTestServer({
-      ...ONE_UPLOAD_LIMIT,
-      TRUSTED_PROXIES: '127.0.0.1',
-      PUBLIC_BASE_URL: 'https://share.example',
-    });
+    const server = await startTestServer({ ...ONE_UPLOAD_LIMIT, ...TRUSTED_PROXY });
     expect(await uploadForwardedFile(server, '192.0.2.1')).toBe(201);
     expect(await uploadForwardedFile(server, '192.0.2.2')).toBe(201);
     expect(await uploadForwardedFile(server, '192.0.2.1')).toBe(429);
+  });
+
+  test('counts the addresses of one IPv6 /64 together', async () => {
+    const server = await startTestServer({ ...ONE_UPLOAD_LIMIT, ...TRUSTED_PROXY });
+    await uploadForwardedFile(server, '2001:db8::1');
+    expect(await uploadForwardedFile(server, '2001:db8::2')).toBe(429);
   });
 });
 

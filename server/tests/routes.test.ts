@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import { sendHttpRequest } from '@dev/fakes/sendHttpRequest';
 import FormData from 'form-data';
 
+import { SECURITY_HEADERS } from '../http/headers';
 import { NOT_FOUND_PAGE } from '../http/pages';
 import { getFileHandlePrototype } from './support/getFileHandlePrototype';
 import { createShare, downloadFile, PDF_CONTENT, uploadFile } from './support/shareRequests';
@@ -82,6 +83,11 @@ test.each([
   const response = await fetch(server.url + path);
   expect(response.status).toBe(404);
   expect(await response.text()).toBe(NOT_FOUND_PAGE);
+});
+
+test('sends the security headers for a malformed URL', async () => {
+  const { headers } = await fetch(`${server.url}/s/%zz`);
+  expect(Object.fromEntries(headers)).toMatchObject(SECURITY_HEADERS);
 });
 
 test("hides a storage error's details from the client", async () => {
