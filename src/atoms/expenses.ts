@@ -5,11 +5,13 @@ import { getChartData } from '@/lib/money/getChartData';
 import { sumExpenses } from '@/storage/expenses';
 import { readLedger } from '@/storage/readLedger';
 
-import { createPlanQueryAtom, planAtom } from './plan';
+import { createQueryAtom } from './createQueryAtom';
+import { createPlanQueryAtom, planAtom, planIdAtom } from './plan';
+import { vendorsAtom } from './vendors';
 
-export const ledgerAtom = createPlanQueryAtom(
-  ['expenses', 'payments', 'repayments', 'people', 'vendors'],
-  readLedger,
+export const ledgerAtom = createQueryAtom(
+  ['expenses', 'payments', 'repayments', 'people'],
+  (database, get) => readLedger(database, get(planIdAtom), get(vendorsAtom)),
 );
 
 /** The expenses as `ExpenseRow` takes them, newest first. */

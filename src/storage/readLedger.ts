@@ -7,12 +7,17 @@ import { listPeople } from './people';
 import { listRepayments } from './repayments';
 import { listVendors } from './vendors';
 
-export function readLedger(database: Database, planId: string): Ledger {
+/** A caller that has already read the plan's `vendors` passes them. */
+export function readLedger(
+  database: Database,
+  planId: string,
+  vendors = listVendors(database, planId),
+): Ledger {
   return getLedger({
     expenses: listExpenses(database, planId),
     payments: listPayments(database, planId),
     repayments: listRepayments(database, planId),
     people: listPeople(database, planId),
-    vendors: listVendors(database, planId),
+    vendors,
   });
 }

@@ -17,8 +17,8 @@ export function selectRows<Table extends SQLiteTable>(
   const columns = Object.entries(getTableColumns(table));
   const fields = sql.raw(columns.map(([key, { name }]) => `'${key}', "${name}"`).join());
   const [result] = database.values<[string]>(
-    sql`SELECT json_group_array(json_object(${fields}) ORDER BY ${sql.join(order, sql`, `)})
-        FROM ${table} WHERE ${condition}`,
+    sql`SELECT json_group_array(json_object(${fields}))
+        FROM (SELECT * FROM ${table} WHERE ${condition} ORDER BY ${sql.join(order, sql`, `)})`,
   );
   const rows: Record<string, unknown>[] = JSON.parse(result?.[0] ?? '[]');
 
