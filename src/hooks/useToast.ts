@@ -1,9 +1,9 @@
 import { useSetAtom } from 'jotai';
 import { useCallback } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { dismissToastAtom, toastsAtom } from '@/atoms/toasts';
 
+import { announceMessage } from './useAnnouncement';
 import { usePlatform } from './usePlatform';
 
 const TOAST_DURATION_MS = 5000;
@@ -17,9 +17,10 @@ export function useToast(): (message: string, onUndo?: () => void) => void {
   return useCallback(
     (message, onUndo) => {
       const id = generateId();
-      setToasts((toasts) => [...toasts, { id, message, onUndo }]);
+      // A toast with Undo stays for its full time. Any other is replaced, so that few cover the page.
+      setToasts((toasts) => [...toasts.filter((toast) => toast.onUndo), { id, message, onUndo }]);
       setTimeout(() => dismissToast(id), TOAST_DURATION_MS);
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     },
     [generateId, setToasts, dismissToast],
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
-import { BAR_MAX_FONT_SCALE } from '@/lib/design/typography';
+import { useBarMaxFontScale } from '@/hooks/useBarMaxFontScale';
 import type { IconName } from '@/lib/types/common';
 import type { TabParamList } from '@/lib/types/routes';
 
@@ -19,6 +19,8 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
 
 /** Unlike React Navigation's own bar, which has a fixed height, this one grows with its labels. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const maxFontScale = useBarMaxFontScale();
+
   function handlePress(route: { key: string; name: string }): void {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
@@ -54,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant="chip"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={{ fontSize: 12 }}
             >
               {route.name}

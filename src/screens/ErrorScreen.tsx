@@ -8,7 +8,7 @@ const ERROR_TEXT = {
   database_error: {
     message: 'Your plan could not be opened',
     detail:
-      'Nothing has been deleted. Check that your phone has free storage space, then try again. Please do not remove the app, because that would remove your plan.',
+      'Nothing has been deleted. Check that your phone has free storage space, then try again. Keep the app: removing it would remove your plan.',
   },
   newer_database: {
     message: 'Rosemary needs an update',

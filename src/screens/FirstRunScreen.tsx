@@ -28,18 +28,20 @@ export function FirstRunScreen(): ReactNode {
   const handleContinue = useAction('Your plan could not be started', form.handleSubmit(startPlan));
 
   return (
-    <ScrollScreen variant="root">
+    <ScrollScreen
+      variant="root"
+      mainButton={<PillButton label="Continue" onPress={handleContinue} />}
+    >
       <WaitingLinksNotice />
       <SprigMark />
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="display">
         We’ll take this one step at a time
       </AppText>
       <AppText color="textSecondary">
         Rosemary keeps your steps, costs, contacts and papers together. No account is needed.
       </AppText>
       <NewPlanFields control={form.control} />
-      <View className="grow justify-end gap-1">
-        <PillButton label="Continue" onPress={handleContinue} />
+      <View className="-mb-4 grow justify-end">
         <PillButton
           variant="plain"
           label="Restore from a backup"

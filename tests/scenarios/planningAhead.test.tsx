@@ -16,7 +16,7 @@ import { PHASES } from '@/lib/types/task';
 
 async function recordDeath(context) {
   await openSetting('A death has occurred');
-  await fillField('Their name', 'Ruth Adler');
+  await fillField('Person’s name', 'Ruth Adler');
   await pickDate('Date of death', TODAY);
   await press('Continue');
   await pressDialogButton(context, 'OK');

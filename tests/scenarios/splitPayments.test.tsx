@@ -45,5 +45,7 @@ test('one relative pays a deposit, two split the balance, and insurance repays p
   expect(
     screen.getByLabelText('Daniel, Paid $2,999.99, Repaid $0.00, Outstanding $2,999.99'),
   ).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Insurance, Today, $1,000.00' })).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Repaid to Maria, Insurance, Today, $1,000.00' }),
+  ).toBeVisible();
 });

@@ -23,7 +23,9 @@ export async function addExpense(amountText, categoryLabel) {
 
 /** Names the payer in the last "Paid by" field of the form. */
 export async function enterPayer(name) {
-  await userEvent.press(screen.getAllByRole('button', { name: /^Paid by,/ }).at(-1));
+  await userEvent.press(
+    screen.getAllByRole('button', { name: /^(Payment \d+ )?paid by,/i }).at(-1),
+  );
   await flushUpdates();
   await fillField('Type a name', name);
   await press(`Use “${name}”`);

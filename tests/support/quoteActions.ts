@@ -1,6 +1,3 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
-
-import { flushUpdates } from './launchApp';
 import { openTab, press } from './userActions';
 
 export async function openComparison() {
@@ -9,8 +6,6 @@ export async function openComparison() {
 }
 
 /** Toggles the chip `statusLabel`, "Included" or "Declined", of one item in the quote form. */
-export async function toggleItemStatus(itemLabel, statusLabel) {
-  const item = within(screen.getByTestId(`quote-item-${itemLabel}`));
-  await userEvent.press(item.getByRole('checkbox', { name: statusLabel }));
-  await flushUpdates();
+export function toggleItemStatus(itemLabel, statusLabel) {
+  return press(`${itemLabel}, ${statusLabel}`, 'checkbox');
 }

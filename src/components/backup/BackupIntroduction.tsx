@@ -1,9 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { planAtom } from '@/atoms/plan';
-import { PillButton } from '@/components/buttons/PillButton';
 import { RowGroup } from '@/components/form/RowGroup';
 import { AppText } from '@/components/text/AppText';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -11,11 +9,7 @@ import { toCalendarDate } from '@/lib/dates/calendarDates';
 
 import { ExplanationRow } from './ExplanationRow';
 
-type BackupIntroductionProps = {
-  onStart(): void;
-};
-
-export function BackupIntroduction({ onStart }: BackupIntroductionProps): ReactNode {
+export function BackupIntroduction(): ReactNode {
   const { name, lastBackupAt } = useAtomValue(planAtom);
   const { formatDate } = useDateFormat();
 
@@ -41,14 +35,12 @@ export function BackupIntroduction({ onStart }: BackupIntroductionProps): ReactN
           text="Anyone with the file can read it. Send it only to people you trust."
         />
       </RowGroup>
-      <View className="grow justify-end gap-3">
-        <AppText variant="secondary" className="text-center">
-          {lastBackupAt === null
-            ? 'No backup has been saved yet'
-            : `Last saved: ${formatDate(toCalendarDate(lastBackupAt))}`}
-        </AppText>
-        <PillButton icon="share-outline" label="Back up this plan" onPress={onStart} />
-      </View>
+
+      <AppText variant="secondary">
+        {lastBackupAt === null
+          ? 'No backup has been saved yet'
+          : `Last saved: ${formatDate(toCalendarDate(lastBackupAt))}`}
+      </AppText>
     </>
   );
 }

@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { PillButton } from '@/components/buttons/PillButton';
 import { RowGroup } from '@/components/form/RowGroup';
 import { AppText } from '@/components/text/AppText';
 
 import { ExplanationRow } from './ExplanationRow';
 
-type RestoreIntroductionProps = {
-  onStart(): void;
-};
-
-export function RestoreIntroduction({ onStart }: RestoreIntroductionProps): ReactNode {
+export function RestoreIntroduction(): ReactNode {
   return (
     <>
       <AppText role="heading" variant="title">
@@ -34,9 +28,6 @@ export function RestoreIntroduction({ onStart }: RestoreIntroductionProps): Reac
           text="It is added as a new plan. Nothing on this phone is replaced."
         />
       </RowGroup>
-      <View className="grow justify-end">
-        <PillButton icon="folder-outline" label="Choose a backup" onPress={onStart} />
-      </View>
     </>
   );
 }

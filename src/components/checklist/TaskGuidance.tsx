@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ButtonRow } from '@/components/form/ButtonRow';
 import { RowGroup } from '@/components/form/RowGroup';
-import { AppText } from '@/components/text/AppText';
 import type { IconName } from '@/lib/types/common';
 import type { TaskAction, TaskTemplate } from '@/lib/types/taskTemplate';
+
+import { GuidanceCard } from './GuidanceCard';
 
 const ACTION_ICONS: Record<TaskAction['type'], IconName> = {
   call: 'call-outline',
@@ -21,25 +21,15 @@ type TaskGuidanceProps = {
 /** A template's explanation. It ships with the app and is never mixed into the user's notes. */
 export function TaskGuidance({ template, onAction }: TaskGuidanceProps): ReactNode {
   const { why, how, haveReady, phoneScript, actions } = template;
-  const passages = [
-    { heading: 'What to do', text: how },
-    { heading: 'Why it matters', text: why },
+  const supportingPassages = [
     { heading: 'Have ready', text: haveReady.map((item) => `• ${item}`).join('\n') },
     { heading: 'You could say', text: phoneScript && `“${phoneScript}”` },
-  ].filter((passage) => passage.text);
+    { heading: 'Why it matters', text: why },
+  ];
 
   return (
     <>
-      <View className="gap-3 rounded-2xl bg-primaryBackground p-4">
-        {passages.map(({ heading, text }) => (
-          <View key={heading} className="gap-0.5">
-            <AppText role="heading" variant="strong" color="primary">
-              {heading}
-            </AppText>
-            <AppText selectable>{text}</AppText>
-          </View>
-        ))}
-      </View>
+      <GuidanceCard passages={[{ heading: 'What to do', text: how }]} />
       {actions.length > 0 && (
         <RowGroup>
           {actions.map((action) => (
@@ -52,6 +42,7 @@ export function TaskGuidance({ template, onAction }: TaskGuidanceProps): ReactNo
           ))}
         </RowGroup>
       )}
+      <GuidanceCard passages={supportingPassages} />
     </>
   );
 }

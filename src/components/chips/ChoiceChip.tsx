@@ -8,6 +8,8 @@ import type { IconName } from '@/lib/types/common';
 
 type ChoiceChipProps = {
   label: string;
+  /** What a screen reader says in place of `label`, where that repeats on the screen. */
+  spokenLabel?: string;
   icon?: IconName;
   /** `checkbox` for a chip that toggles independently of its neighbors. */
   role?: 'radio' | 'checkbox';
@@ -17,6 +19,7 @@ type ChoiceChipProps = {
 
 export function ChoiceChip({
   label,
+  spokenLabel = label,
   icon,
   role = 'radio',
   isSelected,
@@ -27,13 +30,13 @@ export function ChoiceChip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
       className="max-w-full py-1"
     >
       <View
-        className={`min-h-10 flex-row items-center gap-1.5 rounded-[20px] border px-4 py-1 ${pillClass}`}
+        className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-3 py-1 ${pillClass}`}
       >
         {icon && <AppIcon name={icon} size={16} color={color} />}
         <AppText variant="secondary" color={color} className="shrink">

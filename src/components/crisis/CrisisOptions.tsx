@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { AppText } from '@/components/text/AppText';
@@ -8,17 +8,26 @@ import { useCrisisLine } from '@/hooks/useCrisisLine';
 
 const DIAL_INSTRUCTION = 'Dial 988 from any phone';
 
+/** Above this scale, the introduction would push the buttons off a small screen. */
+const LARGE_FONT_SCALE = 1.4;
+
 export function CrisisOptions(): ReactNode {
   const { mayLackTelephony, startCall, startText } = useCrisisLine();
+  const { fontScale } = useWindowDimensions();
+
+  const hasLargeText = fontScale > LARGE_FONT_SCALE;
+  const introduction = (
+    <AppText selectable>
+      The 988 Suicide & Crisis Lifeline is free, confidential and open day and night. Grief is
+      reason enough to reach out.
+    </AppText>
+  );
 
   useAnnouncement(mayLackTelephony ? DIAL_INSTRUCTION : null);
 
   return (
     <>
-      <AppText selectable>
-        The 988 Suicide & Crisis Lifeline is free, confidential and open day and night. Grief is
-        reason enough to reach out.
-      </AppText>
+      {!hasLargeText && introduction}
       {mayLackTelephony && (
         <View className="rounded-2xl bg-warningBackground p-4">
           <AppText variant="secondary" color="warning" className="text-center">
@@ -31,6 +40,7 @@ export function CrisisOptions(): ReactNode {
       )}
       <PillButton icon="call" label="Call 988" onPress={startCall} />
       <PillButton icon="chatbubble-outline" label="Text 988" variant="tinted" onPress={startText} />
+      {hasLargeText && introduction}
       <AppText variant="secondary" className="text-center">
         Veterans press 1. Para español, oprima 2.{'\n'}
         In immediate danger, call 911.{'\n'}

@@ -6,6 +6,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/text/AppText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { DOCUMENT_TYPE_DETAILS } from '@/lib/documents/documentTypes';
 import type { StoredDocument } from '@/lib/types/document';
 
@@ -24,6 +25,7 @@ export const DocumentRow = memo(function DocumentRow({
   isShared,
 }: DocumentRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
 
   const typeLabel = DOCUMENT_TYPE_DETAILS[document.type].label;
   const details = isShared ? [typeLabel, 'Shared by link'] : [typeLabel];
@@ -38,7 +40,7 @@ export const DocumentRow = memo(function DocumentRow({
       <View className="flex-1">
         <AppText numberOfLines={3}>{document.title}</AppText>
         <AppText variant="secondary">{details.join(' · ')}</AppText>
-        <TagList tags={document.tags} maxCount={MAX_VISIBLE_TAG_COUNT} />
+        <TagList tags={document.tags} maxCount={isCompact ? 1 : MAX_VISIBLE_TAG_COUNT} />
       </View>
       <AppIcon name="chevron-forward" size={16} color="textSecondary" />
     </Touchable>

@@ -18,7 +18,7 @@ export function DocumentThumbnail({ document }: DocumentThumbnailProps): ReactNo
   return (
     <View
       aria-hidden
-      className="h-16 w-14 items-center justify-center overflow-hidden rounded-xl border-hairline border-separator bg-primaryBackground"
+      className="h-16 w-14 items-center justify-center self-start overflow-hidden rounded-xl border-hairline border-separator bg-primaryBackground"
     >
       <AppIcon name={DOCUMENT_TYPE_DETAILS[document.type].icon} size={26} />
       {document.thumbnailPath !== null && (

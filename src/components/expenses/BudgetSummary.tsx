@@ -8,6 +8,8 @@ import { AppText } from '@/components/text/AppText';
 import { useBudgetSummary } from '@/hooks/expenses/useBudgetSummary';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+import { TotalAmount } from './TotalAmount';
+
 export function BudgetSummary(): ReactNode {
   const navigation = useAppNavigation();
   const { spentText, budget } = useBudgetSummary();
@@ -15,10 +17,7 @@ export function BudgetSummary(): ReactNode {
   return (
     <View>
       <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="title" className="shrink">
-          {spentText}{' '}
-          <AppText variant="secondary">{budget ? `of ${budget.totalText}` : 'spent'}</AppText>
-        </AppText>
+        <TotalAmount amountText={spentText} caption={budget ? `of ${budget.totalText}` : 'spent'} />
         <View className="-mx-3">
           <PillButton
             variant="plain"

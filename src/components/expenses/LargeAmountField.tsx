@@ -1,6 +1,6 @@
-import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Pressable, type TextInput, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/form/FieldError';
 import type { FieldProps } from '@/components/form/FieldProps';
@@ -11,8 +11,11 @@ import { useTextField } from '@/hooks/useTextField';
 import { TEXT_VARIANTS } from '@/lib/design/typography';
 import { getCurrencySymbol } from '@/lib/money/formatAmount';
 
-const { fontFamily, fontSize } = TEXT_VARIANTS.display;
-const DIGIT_WIDTH = fontSize * 0.6;
+const { fontFamily, fontSize: BASE_FONT_SIZE } = TEXT_VARIANTS.display;
+/** The width of a digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.6;
+/** The insets of the screen and the card, and the gaps around the currency symbol. */
+const HORIZONTAL_PADDING = 84;
 
 type LargeAmountFieldProps<Values extends FieldValues, Output> = FieldProps<
   Values,
@@ -32,46 +35,48 @@ export function LargeAmountField<Values extends FieldValues, Output>({
   currency,
   autoFocus,
 }: LargeAmountFieldProps<Values, Output>): ReactNode {
-  const {
-    inputProps: { ref: fieldRef, ...inputProps },
-    errorMessage,
-  } = useTextField(control, name);
+  const { inputProps, errorMessage } = useTextField(control, name);
   const { moneyOptions } = useMoneyFormat();
-  const { fontScale } = useWindowDimensions();
-  const inputRef = useRef<TextInput>(null);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
 
   const symbol = getCurrencySymbol({
     ...moneyOptions,
     currency: currency ?? moneyOptions.currency,
   });
   // One spare digit keeps the text from scrolling before the next render widens the input.
-  const width = (Math.max(inputProps.value.length, 1) + 1) * DIGIT_WIDTH * fontScale;
-
-  useImperativeHandle(fieldRef, () => ({ focus: () => inputRef.current?.focus() }), []);
+  const digitCount = Math.max(inputProps.value.length, 1) + 1;
+  // A hidden digit would read as a different amount, so a long amount shrinks to fit.
+  const maxDigitWidth = (windowWidth - HORIZONTAL_PADDING) / (symbol.length + digitCount);
+  const fontSize = Math.min(BASE_FONT_SIZE * fontScale, maxDigitWidth / DIGIT_WIDTH_RATIO);
+  const width = digitCount * DIGIT_WIDTH_RATIO * fontSize;
 
   return (
     <Pressable
       accessible={false}
-      onPress={() => inputRef.current?.focus()}
+      onPress={() => inputProps.ref.current?.focus()}
       className="items-center rounded-2xl bg-surface px-4 pt-3"
     >
       <AppText aria-hidden variant="secondary">
         {label}
       </AppText>
       <View className="max-w-full flex-row items-center gap-1 pb-3 pl-4">
-        <AppText aria-hidden variant="display">
+        <AppText
+          aria-hidden
+          allowFontScaling={false}
+          style={{ fontFamily, fontSize, lineHeight: undefined }}
+        >
           {symbol}
         </AppText>
         <AppTextInput
           {...inputProps}
-          ref={inputRef}
           label={label}
           placeholder="0"
           keyboardType="decimal-pad"
           returnKeyType="done"
           autoFocus={autoFocus}
           selectTextOnFocus
-          className="min-w-12 shrink p-0"
+          allowFontScaling={false}
+          className="shrink p-0"
           style={{ fontFamily, fontSize, width }}
         />
       </View>

@@ -55,6 +55,7 @@ export function PersonBalanceCard({ balance }: PersonBalanceCardProps): ReactNod
             key={id}
             icon="return-down-back-outline"
             label={`${REPAYMENT_SOURCE_LABELS[source]}, ${formatDate(date)}`}
+            spokenLabel={`Repaid to ${person.name}, ${REPAYMENT_SOURCE_LABELS[source]}, ${formatDate(date)}`}
             value={formatMoney(amountMinorUnits)}
             onPress={() => openRepayment(id)}
           />

@@ -28,8 +28,18 @@ export function SplitPaymentFields({
         label={`Payment ${paymentNumber}`}
         selectTextOnFocus
       />
-      <PersonField control={control} name={`splitPayments.${index}.personName`} label="Paid by" />
-      <DateTimeField control={control} name={`splitPayments.${index}.date`} label="Paid on" />
+      <PersonField
+        control={control}
+        name={`splitPayments.${index}.personName`}
+        label="Paid by"
+        spokenLabel={`Payment ${paymentNumber} paid by`}
+      />
+      <DateTimeField
+        control={control}
+        name={`splitPayments.${index}.date`}
+        label="Paid on"
+        spokenLabel={`Payment ${paymentNumber} paid on`}
+      />
       <ButtonRow
         icon="remove-circle-outline"
         label={`Remove payment ${paymentNumber}`}

@@ -48,7 +48,7 @@ export function AmountField<Values extends FieldValues, Output>({
             returnKeyType="done"
             {...textInputProps}
             {...inputProps}
-            className="min-w-0 flex-1 pl-1 pr-3 text-right"
+            className="flex-1 pl-1 pr-3 text-right"
           />
         </View>
       </View>

@@ -9,6 +9,8 @@ import type { IconName } from '@/lib/types/common';
 type ButtonRowProps = {
   icon: IconName;
   label: string;
+  /** What a screen reader says in place of `label`, where that repeats on the screen. */
+  spokenLabel?: string;
   /** Sits at the right when it fits, and under the label otherwise. */
   value?: string;
   isDestructive?: boolean;
@@ -20,6 +22,7 @@ type ButtonRowProps = {
 export function ButtonRow({
   icon,
   label,
+  spokenLabel = label,
   value,
   isDestructive,
   hasChevron = true,
@@ -28,7 +31,7 @@ export function ButtonRow({
 }: ButtonRowProps): ReactNode {
   return (
     <Touchable
-      aria-label={value === undefined ? label : `${label}, ${value}`}
+      aria-label={value === undefined ? spokenLabel : `${spokenLabel}, ${value}`}
       disabled={disabled}
       onPress={() => onPress()}
       className="flex-row items-center gap-3 py-[15px]"

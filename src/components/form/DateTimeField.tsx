@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { todayAtom } from '@/atoms/clock';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useFieldAnchor } from '@/hooks/useFieldAnchor';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useSheet } from '@/hooks/useSheet';
 import { toCalendarDate, toLocalDate, toTimeOfDay } from '@/lib/dates/calendarDates';
@@ -27,6 +28,7 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = FieldProps<
   /** When true, a button sets the value to null. */
   isClearable?: boolean;
   maximumDate?: CalendarDate;
+  spokenLabel?: string;
 };
 
 export function DateTimeField<Values extends FieldValues, Output>({
@@ -36,8 +38,11 @@ export function DateTimeField<Values extends FieldValues, Output>({
   mode = 'date',
   isClearable = false,
   maximumDate,
+  spokenLabel,
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  const { ref: fieldRef, onChange } = field;
+  const anchorRef = useFieldAnchor(fieldRef);
   const { DatePicker } = usePlatform();
   const { formatDate, formatTime } = useDateFormat();
   const { isOpen, openSheet, closeSheet } = useSheet();
@@ -50,16 +55,17 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
   function handleConfirm(pickedDate: Date): void {
     closeSheet();
-    field.onChange(isDate ? toCalendarDate(pickedDate) : toTimeOfDay(pickedDate));
+    onChange(isDate ? toCalendarDate(pickedDate) : toTimeOfDay(pickedDate));
   }
 
   return (
     <>
-      <View className="flex-row items-center">
+      <View ref={anchorRef} className="flex-row items-center">
         <View className="flex-1">
           <ButtonRow
             icon={isDate ? 'calendar-outline' : 'time-outline'}
             label={label}
+            spokenLabel={spokenLabel}
             value={value === null ? 'Optional' : formatValue(value)}
             hasChevron={!canClear}
             onPress={openSheet}
@@ -71,7 +77,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
               variant="plain"
               icon="close-circle-outline"
               label={`Clear ${label.toLowerCase()}`}
-              onPress={() => field.onChange(null)}
+              onPress={() => onChange(null)}
             />
           </View>
         )}

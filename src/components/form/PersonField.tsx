@@ -9,7 +9,7 @@ import { SelectField } from './SelectField';
 
 /** The value is a name, or '' for no one. On save, pass it to `resolvePersonId`. */
 export function PersonField<Values extends FieldValues, Output>(
-  fieldProps: FieldProps<Values, Output, string>,
+  fieldProps: FieldProps<Values, Output, string> & { spokenLabel?: string },
 ): ReactNode {
   const people = useAtomValue(peopleAtom);
 

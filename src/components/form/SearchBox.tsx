@@ -23,7 +23,7 @@ export function SearchBox(inputProps: SearchBoxProps): ReactNode {
         autoCorrect={false}
         returnKeyType="search"
         {...inputProps}
-        className="min-w-0 flex-1"
+        className="flex-1 pr-3"
       />
       {value !== '' && (
         <RoundButton

@@ -13,6 +13,7 @@ type SelectFieldProps<Values extends FieldValues, Output> = FieldProps<Values, O
   icon: IconName;
   options: Option<string>[];
   searchLabel: string;
+  spokenLabel?: string;
   /** When true, text that matches no option can be the value. */
   acceptsText?: boolean;
 };
@@ -25,6 +26,7 @@ export function SelectField<Values extends FieldValues, Output>({
   icon,
   options,
   searchLabel,
+  spokenLabel,
   acceptsText,
 }: SelectFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -35,7 +37,13 @@ export function SelectField<Values extends FieldValues, Output>({
 
   return (
     <>
-      <ButtonRow icon={icon} label={label} value={selectedLabel} onPress={openSheet} />
+      <ButtonRow
+        icon={icon}
+        label={label}
+        spokenLabel={spokenLabel}
+        value={selectedLabel}
+        onPress={openSheet}
+      />
       <FieldError message={fieldState.error?.message} />
       <OptionPicker<string>
         title={label}

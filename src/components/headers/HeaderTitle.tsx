@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/text/AppText';
-import { BAR_MAX_FONT_SCALE } from '@/lib/design/typography';
+import { useBarMaxFontScale } from '@/hooks/useBarMaxFontScale';
 
 type HeaderTitleProps = {
   title: string;
 };
 
 export function HeaderTitle({ title }: HeaderTitleProps): ReactNode {
+  const maxFontScale = useBarMaxFontScale();
   return (
     <AppText
       role="heading"
       variant="heading"
       numberOfLines={2}
-      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      className="min-w-0 flex-1"
+      maxFontSizeMultiplier={maxFontScale}
+      className="flex-1"
     >
       {title}
     </AppText>

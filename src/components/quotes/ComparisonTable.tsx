@@ -35,7 +35,7 @@ export function ComparisonTable({ comparison }: ComparisonTableProps): ReactNode
               variant="chip"
               color="textSecondary"
               numberOfLines={3}
-              className="pl-1 text-right"
+              className="pl-2 text-right"
               style={{ width: layout.columnWidth }}
             >
               {vendorName}

@@ -15,10 +15,11 @@ type IncludedInFieldProps = {
   kind: QuoteKind;
   /** The index of the included item in the form's `items`. */
   index: number;
+  itemLabel: string;
 };
 
 /** Records which other price covers an included item. */
-export function IncludedInField({ kind, index }: IncludedInFieldProps): ReactNode {
+export function IncludedInField({ kind, index, itemLabel }: IncludedInFieldProps): ReactNode {
   const { control, setValue } = useFormContext<QuoteFormValues>();
   const { isOpen, openSheet, closeSheet } = useSheet();
   const selectedKey = useWatch({ control, name: `items.${index}.includedInKey` });
@@ -38,6 +39,7 @@ export function IncludedInField({ kind, index }: IncludedInFieldProps): ReactNod
       <ButtonRow
         icon="return-down-forward-outline"
         label="Included in"
+        spokenLabel={`${itemLabel} is included in`}
         value={options.find(({ value }) => value === selectedKey)?.label ?? 'Choose a price'}
         onPress={openSheet}
       />

@@ -47,7 +47,7 @@ export function QuoteItemField({
   }
 
   return (
-    <View testID={`quote-item-${label}`} className="pb-2 pt-1.5">
+    <View className="pb-2 pt-1.5">
       <AmountField
         control={control}
         name={priceName}
@@ -64,6 +64,7 @@ export function QuoteItemField({
         <ChoiceChip
           role="checkbox"
           label={STATUS_LABELS.included}
+          spokenLabel={`${label}, ${STATUS_LABELS.included}`}
           isSelected={statusOverride === 'included'}
           onPress={() => handleToggle('included')}
         />
@@ -71,12 +72,15 @@ export function QuoteItemField({
           <ChoiceChip
             role="checkbox"
             label={STATUS_LABELS.declined}
+            spokenLabel={`${label}, ${STATUS_LABELS.declined}`}
             isSelected={statusOverride === 'declined'}
             onPress={() => handleToggle('declined')}
           />
         )}
       </View>
-      {statusOverride === 'included' && <IncludedInField kind={kind} index={index} />}
+      {statusOverride === 'included' && (
+        <IncludedInField kind={kind} index={index} itemLabel={label} />
+      )}
     </View>
   );
 }

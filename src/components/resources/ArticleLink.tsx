@@ -20,9 +20,17 @@ export function ArticleLink({ url, text, variant }: ArticleLinkProps): ReactNode
   }
 
   if (variant === 'inline') {
+    // Non-breaking hyphens keep a phone number on one line.
+    const displayText = url.startsWith('tel:') ? text.replaceAll('-', '\u2011') : text;
     return (
-      <AppText role="link" color="primary" onPress={handlePress} className="underline">
-        {text}
+      <AppText
+        role="link"
+        aria-label={text}
+        color="primary"
+        onPress={handlePress}
+        className="underline"
+      >
+        {displayText}
       </AppText>
     );
   }

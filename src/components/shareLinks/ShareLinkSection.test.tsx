@@ -37,7 +37,7 @@ test.each([
 test('fails the link after 15 seconds without progress', async () => {
   const context = await launchWithSwitches({ delayMs: 3_600_000 });
   await press('Create link');
-  await waitForText(/^100% sent/);
+  await waitForText('Creating your link, 100%');
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
 
@@ -76,7 +76,7 @@ test('shows the running upload after leaving the screen and returning', async ()
   await press('Back');
   await openDocument(context.document);
 
-  expect(screen.getByText('Creating your link')).toBeOnTheScreen();
+  expect(screen.getByText(/^Creating your link/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Create link' })).toBeNull();
 });
 
@@ -96,7 +96,7 @@ test('records a link that finishes off screen and leaves the clipboard unchanged
 test('reports an upload that fails off screen', async () => {
   await launchWithSwitches({ delayMs: 3_600_000 });
   await press('Create link');
-  await waitForText(/^100% sent/);
+  await waitForText('Creating your link, 100%');
   await press('Back');
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));

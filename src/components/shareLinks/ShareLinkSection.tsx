@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TransferProgress } from '@/components/feedback/TransferProgress';
 import { AppText } from '@/components/text/AppText';
 import { useShareLink } from '@/hooks/shareLinks/useShareLink';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -8,7 +9,6 @@ import type { StoredDocument } from '@/lib/types/document';
 
 import { CreateLinkCard } from './CreateLinkCard';
 import { LiveLinkCard } from './LiveLinkCard';
-import { UploadProgressCard } from './UploadProgressCard';
 
 type ShareLinkSectionProps = {
   document: StoredDocument;
@@ -23,7 +23,13 @@ export function ShareLinkSection({ document }: ShareLinkSectionProps): ReactNode
       return <LiveLinkCard link={link} />;
     }
     if (upload?.status === 'running') {
-      return <UploadProgressCard sentFraction={upload.sentFraction} onCancel={upload.cancel} />;
+      return (
+        <TransferProgress
+          title="Creating your link"
+          fraction={upload.sentFraction}
+          onCancel={upload.cancel}
+        />
+      );
     }
     if (shareApiUrl === null) {
       return (

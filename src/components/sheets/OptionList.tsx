@@ -36,6 +36,8 @@ export function OptionList<Value>({
 
   const typedText = normalizeLine(query);
   const canEnterText = onEnterText !== undefined && typedText !== '';
+  // The first option only clears the field, so with no other the user has to type.
+  const needsTyping = onEnterText !== undefined && options.length <= 1;
   const matchingOptions = options.filter((option) => matchesQuery(query, [option.label]));
 
   function handleSelect(value: Value): void {
@@ -55,6 +57,7 @@ export function OptionList<Value>({
         <SearchBox
           label={searchLabel}
           value={query}
+          autoFocus={needsTyping}
           autoCapitalize="words"
           returnKeyType="done"
           onChangeText={setQuery}

@@ -37,7 +37,7 @@ export function Sheet({ title, isOpen, children, onClose, onDismiss }: SheetProp
         <View
           aria-modal
           onAccessibilityEscape={onClose}
-          className="w-full max-w-xl shrink self-center rounded-t-3xl bg-background"
+          className="w-full max-w-xl shrink self-center rounded-t-3xl border-hairline border-b-0 border-separator bg-background"
         >
           <View className="flex-row items-center gap-2 p-4">
             <AppText

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { ColorToken } from '@/lib/design/colors';
-import { TEXT_VARIANTS, type TextVariant } from '@/lib/design/typography';
+import { MAX_FONT_SCALES, TEXT_VARIANTS, type TextVariant } from '@/lib/design/typography';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -17,5 +17,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
-  return <Text {...textProps} style={[TEXT_VARIANTS[variant], { color: palette[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[TEXT_VARIANTS[variant], { color: palette[color] }, style]}
+    />
+  );
 }

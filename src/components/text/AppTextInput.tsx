@@ -22,7 +22,7 @@ export function AppTextInput({
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.primary}
       {...inputProps}
-      className={`min-h-12 ${className}`}
+      className={`min-h-12 min-w-12 ${className}`}
       style={[INPUT_TEXT_STYLE, { color: palette.text }, style]}
     />
   );

@@ -46,7 +46,7 @@ export function VendorProfile({ vendor, onEdit }: VendorProfileProps): ReactNode
             aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            className="min-w-[30%] grow items-center gap-1 rounded-2xl bg-primaryBackground p-3"
+            className="min-w-[88px] grow items-center gap-1 rounded-2xl bg-primaryBackground p-3"
           >
             <AppIcon name={icon} />
             <AppText variant="strong" color="primary">

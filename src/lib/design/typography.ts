@@ -18,7 +18,14 @@ export const TEXT_VARIANTS = {
 /** Has no `lineHeight`, which shifts the text of a single-line input off center on iOS. */
 export const INPUT_TEXT_STYLE = { fontFamily: FONT_FAMILIES.body, fontSize: 16 } as const;
 
-/** Limits text scaling in the header and the tab bar, which cannot scroll. Content has no limit. */
+/** Limits text scaling in the header and the tab bar, which cannot scroll. */
 export const BAR_MAX_FONT_SCALE = 1.2;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** As in the system's text styles, titles scale less than body text, which has no limit. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  heading: 1.75,
+};

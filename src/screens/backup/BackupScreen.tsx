@@ -2,16 +2,27 @@ import type { ReactNode } from 'react';
 
 import { BackupIntroduction } from '@/components/backup/BackupIntroduction';
 import { SaveConfirmation } from '@/components/backup/SaveConfirmation';
-import { TransferProgress } from '@/components/backup/TransferProgress';
+import { PillButton } from '@/components/buttons/PillButton';
+import { TransferProgress } from '@/components/feedback/TransferProgress';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useBackup } from '@/hooks/backup/useBackup';
 
 export function BackupScreen(): ReactNode {
   const { fraction, backupFile, shareBackup, confirmSaved, cancelTransfer } = useBackup();
 
+  const isIdle = fraction === null && !backupFile;
+
   return (
-    <ScrollScreen variant="page" title="Backup">
-      {fraction === null && !backupFile && <BackupIntroduction onStart={shareBackup} />}
+    <ScrollScreen
+      variant="page"
+      title="Backup"
+      mainButton={
+        isIdle && (
+          <PillButton icon="share-outline" label="Back up this plan" onPress={shareBackup} />
+        )
+      }
+    >
+      {isIdle && <BackupIntroduction />}
       {fraction !== null && (
         <TransferProgress
           title="Making your backup"

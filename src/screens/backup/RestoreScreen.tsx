@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { RestoreIntroduction } from '@/components/backup/RestoreIntroduction';
-import { TransferProgress } from '@/components/backup/TransferProgress';
+import { PillButton } from '@/components/buttons/PillButton';
+import { TransferProgress } from '@/components/feedback/TransferProgress';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useRestore } from '@/hooks/backup/useRestore';
 
@@ -9,9 +10,17 @@ export function RestoreScreen(): ReactNode {
   const { fraction, pickAndRestore, cancelTransfer } = useRestore();
 
   return (
-    <ScrollScreen variant="page" title="Restore">
+    <ScrollScreen
+      variant="page"
+      title="Restore"
+      mainButton={
+        fraction === null && (
+          <PillButton icon="folder-outline" label="Choose a backup" onPress={pickAndRestore} />
+        )
+      }
+    >
       {fraction === null ? (
-        <RestoreIntroduction onStart={pickAndRestore} />
+        <RestoreIntroduction />
       ) : (
         <TransferProgress
           title="Restoring the plan"

@@ -169,3 +169,12 @@ describe('an existing task', () => {
     expect(readRows(context, 'tasks')).toHaveLength(rowCount);
   });
 });
+
+test('"Mark done" completes a task that the user added', async () => {
+  const context = await launchApp({ tasks: [createTask()] });
+  await press(/^Next step/);
+
+  await press('Mark done');
+
+  expect(readRows(context, 'tasks')).toMatchObject([{ done: true }]);
+});

@@ -65,6 +65,10 @@ export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
     return handleSave();
   }
 
+  const markDoneButton = task && !task.done && (
+    <PillButton icon="checkmark" label="Mark done" onPress={handleMarkDone} />
+  );
+
   return (
     <ScrollScreen variant="modal" title={task ? 'Task' : 'New task'} onSave={handleSave}>
       {task && template && (
@@ -73,10 +77,11 @@ export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
             {task.title}
           </AppText>
           <TaskGuidance template={template} onAction={handleTaskAction} />
-          {!task.done && <PillButton icon="checkmark" label="Mark done" onPress={handleMarkDone} />}
+          {markDoneButton}
         </>
       )}
       <TaskFields control={form.control} isNewTask={!task} />
+      {!template && markDoneButton}
       {task && (
         <PillButton
           variant="danger"

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { PillButton } from '@/components/buttons/PillButton';
-import { LargeAmountField } from '@/components/expenses/LargeAmountField';
+import { AmountAndCategoryFields } from '@/components/expenses/AmountAndCategoryFields';
 import { PayeeField } from '@/components/expenses/PayeeField';
 import { PaymentFields } from '@/components/expenses/PaymentFields';
 import { ReceiptField } from '@/components/expenses/ReceiptField';
-import { ChipField } from '@/components/form/ChipField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { RowGroup } from '@/components/form/RowGroup';
 import { TextAreaField } from '@/components/form/TextAreaField';
@@ -15,15 +14,8 @@ import { useExpenseWrites } from '@/hooks/expenses/useExpenseWrites';
 import { useReceiptField } from '@/hooks/expenses/useReceiptField';
 import { useAction } from '@/hooks/useAction';
 import { useFormModal } from '@/hooks/useFormModal';
-import { CATEGORIES } from '@/lib/expenses/categories';
 import { findFullPayment } from '@/lib/expenses/expenseFormValues';
-import { EXPENSE_CATEGORIES } from '@/lib/types/expense';
 import type { ScreenProps } from '@/lib/types/routes';
-
-const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((category) => ({
-  value: category,
-  label: CATEGORIES[category].label,
-}));
 
 export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>): ReactNode {
   const { saveExpense, deleteExpense } = useExpenseWrites();
@@ -51,15 +43,10 @@ export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>): ReactN
       title={savedEntry ? 'Expense' : 'New expense'}
       onSave={handleSave}
     >
-      <LargeAmountField
-        control={control}
-        name="amountText"
-        label="Amount"
-        autoFocus={!savedEntry && !route.params.restoresDraft}
+      <AmountAndCategoryFields
+        form={form}
+        isBlankExpense={!savedEntry && !route.params.restoresDraft}
       />
-      <RowGroup>
-        <ChipField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-      </RowGroup>
       <RowGroup>
         <PayeeField control={control} />
         <DateTimeField control={control} name="date" label="Date" />

@@ -66,7 +66,12 @@ export function RepaymentEditScreen({ route }: ScreenProps<'RepaymentEdit'>): Re
         title={`To ${balance.person.name}`}
         detail={`${formatShortMoney(owedMinorUnits)} outstanding`}
       />
-      <LargeAmountField control={control} name="amountText" label="Amount" autoFocus={!repayment} />
+      <LargeAmountField
+        control={control}
+        name="amountText"
+        label="Amount"
+        autoFocus={initialMinorUnits === 0}
+      />
       <RowGroup footer={REPAYMENT_SOURCE_EXPLANATIONS[source]}>
         <ChipField
           control={control}

@@ -61,7 +61,7 @@ test('an edited repayment does not count against itself', async () => {
   await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Estate, Today, $100.00');
+  await press('Repaid to Maria, Estate, Today, $100.00');
   await fillField('Amount', '300');
   await press('Save');
 
@@ -72,7 +72,7 @@ test('a deleted repayment is outstanding again', async () => {
   const context = await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Estate, Today, $100.00');
+  await press('Repaid to Maria, Estate, Today, $100.00');
   await press('Delete repayment');
   await pressDialogButton(context, 'Delete');
 

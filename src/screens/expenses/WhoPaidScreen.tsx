@@ -6,9 +6,9 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { AmountHeading } from '@/components/expenses/AmountHeading';
 import { ExpenseRow } from '@/components/expenses/ExpenseRow';
 import { PersonBalanceCard } from '@/components/expenses/PersonBalanceCard';
+import { TotalAmount } from '@/components/expenses/TotalAmount';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListScreen } from '@/components/layout/ListScreen';
-import { AppText } from '@/components/text/AppText';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { getWhoPaidRows, type WhoPaidRow } from '@/lib/expenses/whoPaidRows';
 import type { ScreenProps } from '@/lib/types/routes';
@@ -47,12 +47,10 @@ export function WhoPaidScreen({ navigation }: ScreenProps<'WhoPaid'>): ReactNode
       renderItem={renderRow}
       listHeader={
         hasRows ? (
-          <AppText variant="title">
-            {formatShortMoney(ledger.paidMinorUnits)}{' '}
-            <AppText variant="secondary">
-              paid of {formatShortMoney(ledger.totalMinorUnits)} in expenses
-            </AppText>
-          </AppText>
+          <TotalAmount
+            amountText={formatShortMoney(ledger.paidMinorUnits)}
+            caption={`paid of ${formatShortMoney(ledger.totalMinorUnits)}`}
+          />
         ) : null
       }
       emptyState={

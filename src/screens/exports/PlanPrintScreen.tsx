@@ -24,10 +24,20 @@ export function PlanPrintScreen(): ReactNode {
   }
 
   return (
-    <ScrollScreen variant="modal" title="Print plan">
-      <AppText>
-        Make a PDF in large, clear type. Print it to keep with important papers, or send it to
-        family.
+    <ScrollScreen
+      variant="modal"
+      title="Print plan"
+      mainButton={
+        <PillButton
+          icon="print-outline"
+          label={isExporting ? 'Making the PDF…' : 'Print or send PDF'}
+          disabled={isExporting || !hasSections}
+          onPress={() => exportPlan(sections)}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        Make a PDF in large type, to keep with important papers or send to family.
       </AppText>
       <RowGroup
         title="What to include"
@@ -47,12 +57,6 @@ export function PlanPrintScreen(): ReactNode {
           />
         ))}
       </RowGroup>
-      <PillButton
-        icon="print-outline"
-        label={isExporting ? 'Making the PDF…' : 'Print or send PDF'}
-        disabled={isExporting || !hasSections}
-        onPress={() => exportPlan(sections)}
-      />
     </ScrollScreen>
   );
 }

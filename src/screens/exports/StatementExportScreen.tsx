@@ -1,15 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { ledgerAtom } from '@/atoms/expenses';
 import { PillButton } from '@/components/buttons/PillButton';
+import { TotalAmount } from '@/components/expenses/TotalAmount';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { RowGroup } from '@/components/form/RowGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { AppText } from '@/components/text/AppText';
 import { useExports } from '@/hooks/exports/useExports';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { formatCount } from '@/lib/text/formatCount';
@@ -45,7 +44,7 @@ export function StatementExportScreen({ navigation }: ScreenProps<'StatementExpo
           message="Nothing to export yet"
           detail="A statement lists your expenses and who paid them."
           button={{
-            label: 'Add an expense',
+            label: 'Add expense',
             onPress: () => navigation.navigate('ExpenseEdit', {}),
           }}
         />
@@ -54,13 +53,22 @@ export function StatementExportScreen({ navigation }: ScreenProps<'StatementExpo
   }
 
   return (
-    <ScrollScreen variant="modal" title={TITLE}>
-      <View accessible>
-        <AppText variant="display">{formatMoney(totalMinorUnits)}</AppText>
-        <AppText variant="secondary">
-          {formatCount(entries.length, 'expense')} · {unpaidText}
-        </AppText>
-      </View>
+    <ScrollScreen
+      variant="modal"
+      title={TITLE}
+      mainButton={
+        <PillButton
+          icon="share-outline"
+          label={isExporting ? 'Making the file…' : `Export ${format.toUpperCase()}`}
+          disabled={isExporting}
+          onPress={handleExport}
+        />
+      }
+    >
+      <TotalAmount
+        amountText={formatMoney(totalMinorUnits)}
+        caption={`${formatCount(entries.length, 'expense')} · ${unpaidText}`}
+      />
       <RowGroup title="Kind of file" footer={FORMAT_DESCRIPTIONS[format]}>
         <ChoiceRow
           label="PDF document"
@@ -83,12 +91,7 @@ export function StatementExportScreen({ navigation }: ScreenProps<'StatementExpo
           />
         </RowGroup>
       )}
-      <PillButton
-        icon="share-outline"
-        label={isExporting ? 'Making the file…' : `Export ${format.toUpperCase()}`}
-        disabled={isExporting}
-        onPress={handleExport}
-      />
+
       {receiptFraction !== null && (
         <ProgressBar
           fraction={receiptFraction}

@@ -19,7 +19,7 @@ export function PeopleScreen(): ReactNode {
           detail="A name appears here when you assign a task to someone or record who paid an expense."
         />
       ) : (
-        <RowGroup footer="These are the people who take a task or pay an expense. If someone is listed twice, give both the same name to merge them.">
+        <RowGroup footer="If someone is listed twice, give both the same name to merge them.">
           {people.map((person) => (
             <PersonRow key={person.id} person={person} />
           ))}

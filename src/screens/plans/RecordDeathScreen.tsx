@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { RowGroup } from '@/components/form/RowGroup';
@@ -19,7 +18,11 @@ export function RecordDeathScreen(): ReactNode {
   }
 
   return (
-    <ScrollScreen variant="modal" title="A death has occurred">
+    <ScrollScreen
+      variant="modal"
+      title="A death has occurred"
+      mainButton={<PillButton label="Continue" onPress={handleContinue} />}
+    >
       <AppText role="heading" variant="title">
         We are sorry for your loss
       </AppText>
@@ -32,15 +35,12 @@ export function RecordDeathScreen(): ReactNode {
           control={control}
           name="deceasedName"
           icon="person-outline"
-          label="Their name"
+          label="Person’s name"
           placeholder="Optional"
           autoCapitalize="words"
         />
       </RowGroup>
       <PlanDateFields control={control} />
-      <View className="grow justify-end">
-        <PillButton label="Continue" onPress={handleContinue} />
-      </View>
     </ScrollScreen>
   );
 }

@@ -84,7 +84,7 @@ test('an item can be included in the price of another item', async () => {
   await fillField('Crematory fee', '400');
   await toggleItemStatus('Container', 'Included');
 
-  await press('Included in, Direct cremation');
+  await press('Container is included in, Direct cremation');
   await press('Crematory fee', 'radio');
 
   expect(readRows(context, 'quoteItems')[1].includedInKey).toBe('crematory_fee');

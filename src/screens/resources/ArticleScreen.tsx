@@ -20,7 +20,7 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
   return (
     <ScrollScreen variant="page" title={TOPIC_TITLES[article.topic]}>
       <View className="gap-1">
-        <AppText role="heading" variant="title" color="primary">
+        <AppText role="heading" variant="title">
           {article.title}
         </AppText>
         <AppText variant="secondary">{article.summary}</AppText>

@@ -15,7 +15,7 @@ const searchArticles = createArticleSearch(ARTICLES);
 function renderRow({ item: row }: { item: ResourceRow }): ReactElement {
   if (row.type === 'article') return <ArticleRow article={row.article} />;
   return (
-    <AppText role="heading" variant="heading" color="primary" className="pb-2 pt-6">
+    <AppText role="heading" variant="heading" className="pb-2 pt-6">
       {row.title}
     </AppText>
   );

@@ -40,6 +40,7 @@ export function TailoringQuestionsScreen(): ReactNode {
             name={`answers.${key}`}
             label={text}
             options={options}
+            isQuestion
             isClearable
           />
         ))}

@@ -32,7 +32,7 @@ export function WishesScreen({ navigation }: ScreenProps<'Wishes'>): ReactNode {
       onSave={hasUnsavedChanges ? saveChanges : undefined}
     >
       {hasUnsavedChanges && <Notice tone="danger" title="Your latest changes are not saved yet" />}
-      <AppText>{introduction} Skip anything you like. It is saved as you go.</AppText>
+      <AppText color="textSecondary">{introduction} It is saved as you go.</AppText>
       <Notice
         tone="info"
         title="No Social Security number or passwords"
