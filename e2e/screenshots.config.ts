@@ -6,6 +6,8 @@ const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
+  // The narrowest phone, with room for what would be below the fold.
+  tall: { width: 320, height: 2000 },
 };
 
 export default defineConfig(baseConfig, {

@@ -27,7 +27,7 @@ test('vendor detail and quote form', async ({ app }) => {
   await app.press(/^Cremation with service/);
   await app.saveScreenshot('quote');
   await app.press('Add another charge');
-  await app.press('Included', 'checkbox');
+  await app.press(/^Price of charge \d+, Included$/, 'checkbox');
   await app.fillField('Notes', 'Spoke to Dana');
   await app.saveScreenshot('quote-custom-line');
 });

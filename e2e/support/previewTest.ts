@@ -5,6 +5,9 @@ import { expect, test as baseTest } from '@playwright/test';
 import express from 'express';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
+const SCREENSHOT_DIRECTORY =
+  process.env.SCREENSHOT_DIRECTORY ?? path.join(REPOSITORY_ROOT, 'screenshots');
+const FONT_SCALE = process.env.SCREENSHOT_FONT_SCALE ?? '1';
 
 function createAppDriver(page, previewUrl, colorScheme) {
   async function press(name, role = 'button') {
@@ -14,7 +17,8 @@ function createAppDriver(page, previewUrl, colorScheme) {
   return {
     press,
     /** `query` holds the preview's query parameters, such as `{ sample: 'typical' }`. */
-    open: (query = {}) => page.goto(`${previewUrl}/?${new URLSearchParams(query)}`),
+    open: (query = {}) =>
+      page.goto(`${previewUrl}/?${new URLSearchParams({ fontScale: FONT_SCALE, ...query })}`),
     openTab: (name) => press(name, 'tab'),
     fillField: (name, text) => page.getByLabel(name, { exact: true }).last().fill(text),
     pressDialogButton: (name) =>
@@ -31,8 +35,12 @@ function createAppDriver(page, previewUrl, colorScheme) {
       // Lists render their rows in batches, and images decode after they mount.
       await page.waitForTimeout(400);
       await page.screenshot({
-        path: path.join(REPOSITORY_ROOT, 'screenshots', `${name}-${colorScheme}.png`),
+        path: path.join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`),
       });
+      await expect(page.getByText('Something went wrong')).toBeHidden();
+      await expect(
+        page.getByLabel('988 crisis line').filter({ visible: true }).last(),
+      ).toBeInViewport({ ratio: 1 });
     },
   };
 }

@@ -1,0 +1,24 @@
+/* A phone draws no outline around a focused text field. */
+input[class]:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
+/* As on a phone, text shrinks below its longest word and a multiline field grows with its text. */
+:where(div[dir='auto']) {
+  min-width: 0;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* A phone shortens a placeholder that does not fit. */
+input:placeholder-shown {
+  text-overflow: ellipsis;
+}
