@@ -10,7 +10,7 @@ div:has(+ input[role='switch']) {
 }
 
 /* As on a phone, text shrinks below its longest word and a multiline field grows with its text. */
-:where(div[dir='auto']) {
+:where([dir='auto']) {
   min-width: 0;
 }
 

@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { AppText } from '@/components/text/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCrisisLine } from '@/hooks/useCrisisLine';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const DIAL_INSTRUCTION = 'Dial 988 from any phone';
 
-/** Above this scale, the introduction would push the buttons off a small screen. */
-const LARGE_FONT_SCALE = 1.4;
-
 export function CrisisOptions(): ReactNode {
   const { mayLackTelephony, startCall, startText } = useCrisisLine();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
-  const hasLargeText = fontScale > LARGE_FONT_SCALE;
+  // In large text this follows the buttons, which it would otherwise push off a small screen.
   const introduction = (
     <AppText selectable>
       The 988 Suicide & Crisis Lifeline is free, confidential and open day and night. Grief is

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/text/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const TONES = {
   info: { className: 'bg-primaryBackground', color: 'primary', icon: 'information-circle-outline' },
@@ -20,6 +21,8 @@ type NoticeProps = {
 
 /** A tinted banner. The screen reader announces a `warning` or `danger` when it appears. */
 export function Notice({ tone, title, detail }: NoticeProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   const { className, color, icon } = TONES[tone];
 
   useAnnouncement(tone === 'info' ? null : title);
@@ -30,7 +33,8 @@ export function Notice({ tone, title, detail }: NoticeProps): ReactNode {
       role={tone === 'info' ? undefined : 'alert'}
       className={`flex-row gap-2 rounded-2xl px-4 py-3 ${className}`}
     >
-      <AppIcon name={icon} color={color} />
+      {/* Large text needs the icon's width to keep an amount on one line. */}
+      {!hasLargeText && <AppIcon name={icon} color={color} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <AppText variant="strong" color={color} className="shrink">
           {title}

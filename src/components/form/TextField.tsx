@@ -38,7 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
           returnKeyType="done"
           {...textInputProps}
           {...inputProps}
-          className={isCompact ? '' : 'min-w-28 flex-1 text-right'}
+          className={isCompact ? 'px-0 py-2' : 'min-w-28 flex-1 text-right'}
         />
       </View>
       <FieldError message={errorMessage} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ComparisonRow } from '@/lib/quotes/comparisonRows';
 import type { TableLayout } from '@/lib/quotes/getTableLayout';
 
@@ -25,7 +26,10 @@ export function ComparisonTableRow({
   vendorNames,
   layout,
 }: ComparisonTableRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   const isList = layout.mode === 'list';
+  const isNameAbovePrice = isList && hasLargeText;
   const spokenCells = row.cells.map((cell, index) => `${vendorNames[index]}: ${cell.text}`);
 
   return (
@@ -41,11 +45,15 @@ export function ComparisonTableRow({
         {row.cells.map(({ text, status }, index) => (
           <View
             key={index}
-            className="flex-row items-center justify-end gap-3"
+            className={isNameAbovePrice ? '' : 'flex-row items-center justify-end gap-3'}
             style={{ width: layout.columnWidth }}
           >
             {isList && (
-              <AppText variant="secondary" numberOfLines={2} className="flex-1">
+              <AppText
+                variant="secondary"
+                numberOfLines={2}
+                className={isNameAbovePrice ? '' : 'flex-1'}
+              >
                 {vendorNames[index]}
               </AppText>
             )}

@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp } from '@tests/support/launchApp';
+import { fillField, openTab, press } from '@tests/support/userActions';
+
+async function addTask(phaseTitle) {
+  await press('Add task');
+  await fillField('Title', 'Feed the cat');
+  await press(phaseTitle, 'radio');
+  await press('Save');
+}
+
+test('a new toast replaces one that has no Undo', async () => {
+  await launchApp();
+  await openTab('Checklist');
+
+  await addTask('Arrangements');
+  await addTask('Ceremony Details');
+
+  expect(screen.getByText(/^Added to/)).toHaveTextContent('Added to Ceremony Details');
+});
