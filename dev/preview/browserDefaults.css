@@ -9,9 +9,10 @@ div:has(+ input[role='switch']) {
   background-color: white !important;
 }
 
-/* As on a phone, text shrinks below its longest word and a multiline field grows with its text. */
+/* Text takes a phone's flexbox defaults, and a multiline field grows with its text. */
 :where([dir='auto']) {
   min-width: 0;
+  flex-shrink: 0;
 }
 
 textarea {
