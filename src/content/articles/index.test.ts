@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { parseDateTime, toCalendarDate } from '@/lib/dates/calendarDates';
+import { DateTime } from 'luxon';
+
 import { ARTICLE_TOPICS } from '@/lib/types/article';
 
 import { ARTICLES, findArticle } from '.';
@@ -39,6 +40,6 @@ describe.each(ARTICLES)('$id', ({ id, title, summary, writtenOn, bodyMarkdown })
   });
 
   test('has a valid calendar date in writtenOn', () => {
-    expect(toCalendarDate(parseDateTime(writtenOn))).toBe(writtenOn);
+    expect(DateTime.fromISO(writtenOn).toISODate()).toBe(writtenOn);
   });
 });

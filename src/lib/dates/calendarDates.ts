@@ -1,42 +1,43 @@
-// Metro bundles all that an entry point exports, so each function comes from its own.
-import { addDays as addDaysToDate } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isValid } from 'date-fns/isValid';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { DateTime } from 'luxon';
 
 import type { CalendarDate, Instant } from '@/lib/types/common';
 
 /** A wall-clock time, as `HH:mm`. */
 export type TimeOfDay = string;
 
-/** Reads `isoText` in the device's time zone unless it has an offset. */
-export function parseDateTime(isoText: string): Date {
-  const moment = parseISO(isoText);
-  if (!isValid(moment)) throw new RangeError(`isoText must be a valid date, received ${isoText}`);
-  return moment;
+function assertValid(dateTime: DateTime<true> | DateTime<false>): DateTime<true> {
+  if (!dateTime.isValid) throw new RangeError(`invalid date: ${dateTime.invalidExplanation}`);
+  return dateTime;
+}
+
+/** Returns UTC midnight of `date`. UTC has no daylight saving, so every day is 24 hours long. */
+export function toUtcMidnight(date: CalendarDate): DateTime<true> {
+  return assertValid(DateTime.fromISO(date, { zone: 'utc' }));
 }
 
 /** Returns the day on which `moment` falls in the device's time zone. */
 export function toCalendarDate(moment: Date | Instant): CalendarDate {
-  return lightFormat(moment, 'yyyy-MM-dd');
+  return assertValid(DateTime.fromJSDate(new Date(moment))).toISODate();
 }
 
 /** Returns the wall-clock time of `moment` in the device's time zone. */
 export function toTimeOfDay(moment: Date | Instant): TimeOfDay {
-  return lightFormat(moment, 'HH:mm');
+  return assertValid(DateTime.fromJSDate(new Date(moment))).toISOTime({
+    precision: 'minute',
+    includeOffset: false,
+  });
 }
 
 /** Returns the moment at which the device's clock shows `time` on `date`. */
 export function toLocalDate(date: CalendarDate, time: TimeOfDay): Date {
-  return parseDateTime(`${date}T${time}`);
+  return assertValid(DateTime.fromISO(`${date}T${time}`)).toJSDate();
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDaysToDate(parseDateTime(date), dayCount));
+  return toUtcMidnight(date).plus({ days: dayCount }).toISODate();
 }
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseDateTime(endDate), parseDateTime(startDate));
+  return toUtcMidnight(endDate).diff(toUtcMidnight(startDate)).as('days');
 }
