@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { AppText } from '@/components/text/AppText';
 import { useStartPlan } from '@/hooks/plans/useStartPlan';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { createNewPlanSchema, EMPTY_NEW_PLAN } from '@/lib/plans/planForm';
 
 export function FirstRunScreen(): ReactNode {
@@ -22,7 +22,7 @@ export function FirstRunScreen(): ReactNode {
   const today = useAtomValue(todayAtom);
   const form = useForm({
     defaultValues: EMPTY_NEW_PLAN,
-    resolver: valibotResolver(createNewPlanSchema(today)),
+    resolver: createFormResolver(createNewPlanSchema(today)),
   });
 
   const handleContinue = useAction('Your plan could not be started', form.handleSubmit(startPlan));

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { TextField } from '@/components/form/TextField';
 import { useFormModal } from '@/hooks/useFormModal';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { renameFormSchema } from '@/lib/settings/renameForm';
 
 type RenameFormProps = {
@@ -16,7 +16,7 @@ type RenameFormProps = {
 };
 
 export function RenameForm({ name, onRename, onClose }: RenameFormProps): ReactNode {
-  const form = useForm({ defaultValues: { name }, resolver: valibotResolver(renameFormSchema) });
+  const form = useForm({ defaultValues: { name }, resolver: createFormResolver(renameFormSchema) });
   const { saveAndNavigate } = useFormModal(form, (values) => onRename(values.name));
 
   function handleSave(): Promise<void> {

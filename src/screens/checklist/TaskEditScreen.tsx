@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,6 +21,7 @@ import {
   getTaskFormValues,
   taskFormSchema,
 } from '@/lib/checklist/taskForm';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import type { ScreenProps } from '@/lib/types/routes';
 
 export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
@@ -32,7 +32,7 @@ export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
   const currentPhase = useAtomValue(nextStepAtom)?.phase ?? 'immediate';
 
   const form = useForm({
-    resolver: valibotResolver(taskFormSchema),
+    resolver: createFormResolver(taskFormSchema),
     // Wishes opens above this form and can move the due date, so unedited fields follow the row.
     values: task
       ? getTaskFormValues(task, personNamesById.get(task.assigneeId))

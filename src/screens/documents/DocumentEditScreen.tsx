@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -13,6 +12,7 @@ import { useFormModal } from '@/hooks/useFormModal';
 import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { documentFormSchema, getDocumentFormValues } from '@/lib/documents/documentForm';
 import { DOCUMENT_TYPE_OPTIONS } from '@/lib/documents/documentTypes';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import type { ScreenProps } from '@/lib/types/routes';
 
 export function DocumentEditScreen({ route }: ScreenProps<'DocumentEdit'>): ReactNode {
@@ -22,7 +22,7 @@ export function DocumentEditScreen({ route }: ScreenProps<'DocumentEdit'>): Reac
   if (!document) throw new Error(`no document has documentId ${documentId}`);
 
   const form = useForm({
-    resolver: valibotResolver(documentFormSchema),
+    resolver: createFormResolver(documentFormSchema),
     defaultValues: getDocumentFormValues(document),
   });
   const { control } = form;

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { useSaveBudget } from '@/hooks/expenses/useSaveBudget';
 import { useFormModal } from '@/hooks/useFormModal';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { createBudgetFormSchema } from '@/lib/expenses/budgetForm';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { CURRENCIES } from '@/lib/money/currencies';
 import { formatAmountForInput } from '@/lib/money/formatAmount';
 
@@ -29,7 +29,7 @@ export function BudgetEditScreen(): ReactNode {
     budgetMinorUnits === null ? '' : formatAmountForInput(budgetMinorUnits, moneyOptions);
 
   const form = useForm({
-    resolver: valibotResolver(createBudgetFormSchema(budgetText, moneyOptions.decimalSeparator)),
+    resolver: createFormResolver(createBudgetFormSchema(budgetText, moneyOptions.decimalSeparator)),
     defaultValues: { budgetText, currency },
   });
   const { handleSave } = useFormModal(form, useSaveBudget());

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -21,6 +20,7 @@ import {
   REPAYMENT_SOURCE_EXPLANATIONS,
   REPAYMENT_SOURCE_LABELS,
 } from '@/lib/expenses/repaymentSources';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { formatAmountForInput } from '@/lib/money/formatAmount';
 import { REPAYMENT_SOURCES } from '@/lib/types/expense';
 import type { ScreenProps } from '@/lib/types/routes';
@@ -41,7 +41,7 @@ export function RepaymentEditScreen({ route }: ScreenProps<'RepaymentEdit'>): Re
   const initialMinorUnits = repayment?.amountMinorUnits ?? owedMinorUnits;
 
   const form = useForm({
-    resolver: valibotResolver(createRepaymentFormSchema(moneyOptions)),
+    resolver: createFormResolver(createRepaymentFormSchema(moneyOptions)),
     defaultValues: {
       amountText:
         initialMinorUnits > 0 ? formatAmountForInput(initialMinorUnits, moneyOptions) : '',

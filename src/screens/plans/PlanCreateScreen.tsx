@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { NewPlanFields } from '@/components/plans/NewPlanFields';
 import { VendorSourceChoices } from '@/components/plans/VendorSourceChoices';
 import { useStartPlan } from '@/hooks/plans/useStartPlan';
 import { useFormModal } from '@/hooks/useFormModal';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { createNewPlanSchema, EMPTY_NEW_PLAN } from '@/lib/plans/planForm';
 
 export function PlanCreateScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function PlanCreateScreen(): ReactNode {
   const [vendorSourcePlanId, setVendorSourcePlanId] = useState<string>();
   const form = useForm({
     defaultValues: EMPTY_NEW_PLAN,
-    resolver: valibotResolver(createNewPlanSchema(today)),
+    resolver: createFormResolver(createNewPlanSchema(today)),
   });
   const { saveAndNavigate } = useFormModal(form, (values) =>
     startPlan({ ...values, vendorSourcePlanId }),

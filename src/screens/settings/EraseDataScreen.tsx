@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -11,6 +10,7 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AppText } from '@/components/text/AppText';
 import { useEraseAllData } from '@/hooks/plans/useEraseAllData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { ERASE_WORD, eraseFormSchema } from '@/lib/plans/eraseForm';
 
 export function EraseDataScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function EraseDataScreen(): ReactNode {
   const eraseAllData = useEraseAllData();
   const form = useForm({
     defaultValues: { confirmation: '' },
-    resolver: valibotResolver(eraseFormSchema),
+    resolver: createFormResolver(eraseFormSchema),
   });
 
   const handleErase = form.handleSubmit(() => eraseAllData());

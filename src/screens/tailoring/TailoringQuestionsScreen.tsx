@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { AppText } from '@/components/text/AppText';
 import { listTailoringQuestions } from '@/content/tailoringQuestions';
 import { usePlanEdits } from '@/hooks/plans/usePlanEdits';
 import { useFormModal } from '@/hooks/useFormModal';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import { createTailoringFormSchema, getTailoringFormValues } from '@/lib/tailoring/tailoringForm';
 
 export function TailoringQuestionsScreen(): ReactNode {
@@ -22,7 +22,7 @@ export function TailoringQuestionsScreen(): ReactNode {
   const answers = useAtomValue(tailoringAnswersAtom) ?? {};
   const form = useForm({
     defaultValues: getTailoringFormValues({ answers, serviceDate }),
-    resolver: valibotResolver(createTailoringFormSchema(dateOfDeath)),
+    resolver: createFormResolver(createTailoringFormSchema(dateOfDeath)),
   });
   const { handleSave } = useFormModal(form, editTailoring);
 

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -8,6 +7,7 @@ import { VendorFields } from '@/components/vendors/VendorFields';
 import { useFormModal } from '@/hooks/useFormModal';
 import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { useVendorWrites } from '@/hooks/vendors/useVendorWrites';
+import { createFormResolver } from '@/lib/forms/createFormResolver';
 import type { ScreenProps } from '@/lib/types/routes';
 import {
   getVendorFormValues,
@@ -20,7 +20,7 @@ export function VendorEditScreen({ route }: ScreenProps<'VendorEdit'>): ReactNod
   const vendor = useRecordSnapshot(vendorsAtom, route.params.vendorId);
 
   const form = useForm({
-    resolver: valibotResolver(vendorFormSchema),
+    resolver: createFormResolver(vendorFormSchema),
     defaultValues: getVendorFormValues(vendor ?? NEW_VENDOR_DETAILS),
   });
   const { handleSave } = useFormModal(form, (details) =>
