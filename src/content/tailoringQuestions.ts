@@ -49,7 +49,7 @@ const QUESTIONS: TailoringQuestion[] = [
     ],
   },
   {
-    key: 'promptFuneral',
+    key: 'expeditedFuneral',
     text: 'Does the funeral need to be within a day or two?',
     options: YES_OR_NO_OPTIONS,
   },

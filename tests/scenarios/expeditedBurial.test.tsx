@@ -8,12 +8,12 @@ import {
 } from '@tests/support/planActions';
 import { press } from '@tests/support/userActions';
 
-async function planJewishBurial({ dateOfDeath = TODAY, promptFuneralAnswer = 'Yes' } = {}) {
+async function planJewishBurial({ dateOfDeath = TODAY, expeditedFuneralAnswer = 'Yes' } = {}) {
   const context = await completeFirstRun(dateOfDeath);
   await press('Answer questions');
   await answerQuestion(/burial or a cremation/, 'Burial');
   await answerQuestion(/faith or tradition/, 'Jewish');
-  await answerQuestion(/within a day or two/, promptFuneralAnswer);
+  await answerQuestion(/within a day or two/, expeditedFuneralAnswer);
   await saveAnswers(context);
   return readTemplateTasks(context);
 }
@@ -34,7 +34,7 @@ test('embalming and a viewing are not suggested', async () => {
 });
 
 test('a faith alone does not expedite the burial', async () => {
-  const tasks = await planJewishBurial({ promptFuneralAnswer: 'No' });
+  const tasks = await planJewishBurial({ expeditedFuneralAnswer: 'No' });
 
   expect(tasks['arrange-grave'].phase).toBe('arrangements');
 });

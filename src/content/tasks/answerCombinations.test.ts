@@ -157,7 +157,7 @@ test('the longest checklist has at most 65 tasks', () => {
 });
 
 test('a prompt burial makes the permit, the clergy and the grave Immediate', () => {
-  const tasks = seedTasks({ disposition: 'burial', tradition: 'muslim', promptFuneral: 'yes' });
+  const tasks = seedTasks({ disposition: 'burial', tradition: 'muslim', expeditedFuneral: 'yes' });
 
   expect(getImmediateKeys(tasks)).toEqual(
     expect.arrayContaining(['get-burial-permit', 'call-clergy', 'arrange-grave']),

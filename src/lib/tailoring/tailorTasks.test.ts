@@ -16,7 +16,7 @@ const LIBRARY = createLibrary(
     createTemplate('grave', {
       phase: 'arrangements',
       when: { disposition: ['burial'] },
-      immediateWhen: { promptFuneral: ['yes'] },
+      immediateWhen: { expeditedFuneral: ['yes'] },
     }),
   ],
   [createTemplate('wishes'), createTemplate('agent')],
@@ -129,9 +129,10 @@ describe('order', () => {
 describe('phase and title', () => {
   function tailorGraveTask(fields) {
     const tasks = [createSeededTask('grave', { phase: 'arrangements', ...fields })];
-    return tailorChecklist({ tasks, answers: { disposition: 'burial', promptFuneral: 'yes' } }).at(
-      -1,
-    );
+    return tailorChecklist({
+      tasks,
+      answers: { disposition: 'burial', expeditedFuneral: 'yes' },
+    }).at(-1);
   }
 
   test('moves a task with notes to its new phase', () => {

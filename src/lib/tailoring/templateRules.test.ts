@@ -38,13 +38,13 @@ describe('selectTemplates', () => {
 
 describe('getTemplatePhase', () => {
   test.each([
-    [{ promptFuneral: 'yes' }, 'immediate'],
-    [{ promptFuneral: 'no' }, 'arrangements'],
+    [{ expeditedFuneral: 'yes' }, 'immediate'],
+    [{ expeditedFuneral: 'no' }, 'arrangements'],
     [{}, 'arrangements'],
   ])('applies "immediateWhen": %j gives %s', (answers, expected) => {
     const template = createTemplate('a', {
       phase: 'arrangements',
-      immediateWhen: { promptFuneral: ['yes'] },
+      immediateWhen: { expeditedFuneral: ['yes'] },
     });
 
     expect(getTemplatePhase(template, answers)).toBe(expected);
@@ -55,7 +55,7 @@ describe('getTemplateDueDate', () => {
   const dates = { dateOfDeath: '2027-02-25', serviceDate: '2027-03-02' };
   const template = createTemplate('a', {
     due: { anchor: 'serviceDate', dayOffset: -3 },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
   });
 
   test('counts from the anchor date', () => {
@@ -63,7 +63,7 @@ describe('getTemplateDueDate', () => {
   });
 
   test('returns the date of death when "immediateWhen" matches', () => {
-    expect(getTemplateDueDate(template, createPlan(dates), { promptFuneral: 'yes' })).toBe(
+    expect(getTemplateDueDate(template, createPlan(dates), { expeditedFuneral: 'yes' })).toBe(
       '2027-02-25',
     );
   });

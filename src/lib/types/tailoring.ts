@@ -21,7 +21,7 @@ export const tailoringAnswersSchema = v.partial(
     circumstance: v.picklist(['expected', 'sudden', 'away']),
     veteran: yesOrNoSchema,
     tradition: v.picklist([...FAITHS, 'none']),
-    promptFuneral: yesOrNoSchema,
+    expeditedFuneral: yesOrNoSchema,
     spouse: yesOrNoSchema,
     dependents: yesOrNoSchema,
     home: v.picklist(['owned', 'rented', 'care_facility', 'with_others']),

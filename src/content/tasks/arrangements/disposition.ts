@@ -9,7 +9,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
     how: 'See whether the family already owns a plot. Ask the cemetery for every fee in writing, including opening and closing the grave. Its bill is usually separate from the funeral bill.',
     haveReady: ['Any cemetery deed'],
     unless: { disposition: ['burial', 'cremation', 'donation'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [{ type: 'section', label: 'Open vendors', section: 'Vendors' }],
   },
   {
@@ -32,7 +32,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
     phoneScript:
       'We would like to bury [name] on [day]. Can a grave be ready by then? What is the total, including opening and closing it?',
     when: { disposition: ['burial'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'section', label: 'Open vendors', section: 'Vendors' },
       { type: 'article', label: 'Read about green burial', articleId: 'green-burial' },
@@ -66,7 +66,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
     how: 'Ask close family what matters to them, and tell the provider before you sign. Mention a pacemaker or other implanted device. If someone wants to be present, ask about that too.',
     haveReady: ['A list of anything you want returned'],
     when: { disposition: ['cremation'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {
@@ -77,7 +77,7 @@ export const DISPOSITION_TASKS: TaskTemplate[] = [
     how: "Ask the provider who must sign in your state, and the earliest day the cremation can happen. Ask whether the price includes the crematory's own fee, since some quotes leave it out.",
     haveReady: ['Photo ID', 'Contact details for every relative who must sign'],
     when: { disposition: ['cremation'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [{ type: 'article', label: 'Read about who decides', articleId: 'who-decides' }],
   },
   {

@@ -11,7 +11,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     phoneScript:
       'We have not decided between burial and cremation. How long can you care for [name] as they are, and what does each day cost?',
     when: { disposition: ['undecided'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {
@@ -22,7 +22,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     how: 'Start with what they wanted, then think about what the family needs and can afford. You can have a service with either. A cremation cannot be undone, so talk with close family first.',
     haveReady: ['Any wishes they wrote down or spoke about'],
     unless: { disposition: ['burial', 'cremation', 'donation'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'section', label: 'Open wishes', section: 'Wishes' },
       { type: 'article', label: 'Read about funeral costs', articleId: 'funeral-costs' },
@@ -60,7 +60,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     haveReady: ['The kind of service you have in mind'],
     phoneScript:
       'I am comparing prices for [kind of service]. What is your total, and what does it include? What else would I have to pay for?',
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'section', label: 'Compare quotes', section: 'QuoteComparison' },
       { type: 'article', label: 'Read about your rights', articleId: 'funeral-rule' },
@@ -73,7 +73,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     why: 'The funeral director cares for the person, files the paperwork and helps plan the service.',
     how: 'Bring someone with you to the first meeting. You may choose item by item instead of taking a package. The basic services fee is normally the only funeral home fee that you cannot turn down.',
     haveReady: ['The prices you collected', 'Your budget', 'The person with the right to sign'],
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'section', label: 'Open vendors', section: 'Vendors' },
       { type: 'article', label: 'Look up funeral terms', articleId: 'glossary' },
@@ -86,7 +86,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     why: 'Embalming uses chemicals to preserve the body for a short time. The law requires it only in special cases, if at all.',
     how: 'A funeral home may require it for a viewing. Otherwise, ask about cooling instead. Give a clear yes or no, since you can be charged only if the family approves it or a law requires it.',
     haveReady: ['Whether people will come to see them', 'The likely date of the service'],
-    unless: { promptFuneral: ['yes'], disposition: ['donation'] },
+    unless: { expeditedFuneral: ['yes'], disposition: ['donation'] },
     actions: [{ type: 'article', label: 'Read about your rights', articleId: 'funeral-rule' }],
   },
 ];

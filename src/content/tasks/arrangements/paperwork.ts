@@ -36,7 +36,7 @@ export const PAPERWORK_TASKS: TaskTemplate[] = [
     why: 'With no need to hurry, waiting a little can let more people be there and make travel cheaper.',
     how: 'Ask the few people who most need to be there. Check whether the funeral home charges for extra days before you settle on one.',
     haveReady: ['A few possible dates'],
-    when: { promptFuneral: ['no'] },
+    when: { expeditedFuneral: ['no'] },
     actions: [],
   },
   {
@@ -46,7 +46,7 @@ export const PAPERWORK_TASKS: TaskTemplate[] = [
     why: 'Once these are fixed, people can make plans. A service can be at a place of worship, a funeral home, a graveside or a home. It is also fine to have none.',
     how: 'Check the time with the place, the person leading and any cemetery before you announce it. Add the date to your checklist answers to get due dates for the steps before it.',
     haveReady: ['A rough number of guests'],
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],

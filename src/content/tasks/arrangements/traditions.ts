@@ -12,7 +12,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     phoneScript:
       '[Name] died on [date], and we would like your help with the funeral. Is there anything we should do, or avoid, right now? When could you lead a service?',
     when: { tradition: FAITHS },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'section', label: 'Open vendors', section: 'Vendors' },
       {
@@ -50,7 +50,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'Tell the funeral home what you want before it begins any care. A rabbi can put you in touch with a burial society (chevra kadisha), and advise you if Shabbat or a holiday is near.',
     haveReady: ['Their Hebrew name, if they had one'],
     when: { tradition: ['jewish'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       {
         type: 'article',
@@ -67,7 +67,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'Tell the funeral home what you want before it begins any care. A mosque can often find people to help with the washing, and suggest a cemetery.',
     haveReady: ['The names of relatives who wish to take part'],
     when: { tradition: ['muslim'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       {
         type: 'article',
@@ -84,7 +84,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'Ask a priest or an elder what your family would want, including any rites in the days after. Then ask the funeral home for the room and time that you need.',
     haveReady: ['Who will lead the rites for the family', 'Any items the priest asks for'],
     when: { tradition: ['hindu'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {
@@ -95,7 +95,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'Ask the gurdwara how it can help. If their hair should stay uncut, or anything should stay with them, tell the funeral home before it begins any care.',
     haveReady: ['Clothing and any articles of faith'],
     when: { tradition: ['sikh'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {
@@ -106,7 +106,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'Ask their teacher, their temple or an elder what would be fitting. If they should rest undisturbed for a time, tell the staff and the funeral home as soon as you can.',
     haveReady: ['The name of their temple or teacher, if any'],
     when: { tradition: ['buddhist'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {
@@ -117,7 +117,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
     how: 'With an elder or leader, write down what matters: who may care for the body, clothing, timing, and anything that must not be done. Share it before any care begins.',
     haveReady: ['The number of someone who can answer questions'],
     when: { tradition: ['other'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
 ];

@@ -23,7 +23,7 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
       'Their Social Security or service number',
     ],
     when: { veteran: ['yes'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     staysOpenAfterFuneral: true,
     actions: [
       { type: 'section', label: 'Open documents', section: 'Documents' },
@@ -40,7 +40,7 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     phoneScript:
       'I would like to arrange a burial for [name], a veteran who died on [date]. We are hoping for [cemetery]. What do you need from me?',
     when: { veteran: ['yes'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'call', label: 'Call the VA scheduling office', phone: '800-535-1117' },
       { type: 'call', label: 'Call Arlington', phone: '877-907-8585' },
@@ -55,7 +55,7 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     how: 'Ask the funeral director to request honors as early as possible. The flag is requested with VA Form 27-2008, through the funeral director, a VA regional office or some post offices. Keep it safe, as VA does not replace it.',
     haveReady: ['The DD214', 'The date and place of the service', 'Who will receive the flag'],
     when: { veteran: ['yes'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'article', label: 'Read about military honors', articleId: 'military-honors' },
     ],

@@ -12,7 +12,7 @@ export const OFFICIANT_TASKS: TaskTemplate[] = [
     phoneScript:
       '[Name] has died, and we are planning the service for [day]. Would you be willing to lead it?',
     unless: { tradition: [...FAITHS, 'none'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],
@@ -25,7 +25,7 @@ export const OFFICIANT_TASKS: TaskTemplate[] = [
     how: 'Ask someone who is at ease speaking, or hire a celebrant, a person who writes and leads personal ceremonies. Tell them what to include and what to leave out.',
     haveReady: ['The day and place you have in mind', 'A few stories'],
     when: { tradition: ['none'] },
-    immediateWhen: { promptFuneral: ['yes'] },
+    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],

@@ -8,7 +8,7 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     why: 'A viewing is a time to see the person and be with the family. Some people find that it helps, and no one has to have one.',
     how: 'It can be public, or only for close family. Ask the funeral home what each would cost and what preparation it requires.',
     haveReady: ['Who would want to come'],
-    unless: { promptFuneral: ['yes'], disposition: ['donation'] },
+    unless: { expeditedFuneral: ['yes'], disposition: ['donation'] },
     actions: [
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],
@@ -119,7 +119,7 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     why: 'When the funeral is soon, some people who loved them will not be able to get there.',
     how: 'If your customs allow, ask a friend to share the service by video or to read their messages aloud. You can also gather again later.',
     haveReady: ['The names of those who are far away'],
-    when: { promptFuneral: ['yes'] },
+    when: { expeditedFuneral: ['yes'] },
     actions: [],
   },
 ];

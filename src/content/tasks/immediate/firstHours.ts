@@ -142,7 +142,7 @@ export const FIRST_HOURS_TASKS: TaskTemplate[] = [
     haveReady: ['The latest day and time that would work'],
     phoneScript:
       'We need the funeral to take place by [day]. Can you do that, and what do you need from us now? Please ask us before you prepare the body in any way.',
-    when: { promptFuneral: ['yes'] },
+    when: { expeditedFuneral: ['yes'] },
     due: DUE_ON_DATE_OF_DEATH,
     actions: [
       {
@@ -165,7 +165,7 @@ export const FIRST_HOURS_TASKS: TaskTemplate[] = [
     ],
     phoneScript:
       'I am calling about [name], who died on [date]. The burial needs to take place by [day]. Can the death certificate be signed today, so that we can get the permit?',
-    when: { promptFuneral: ['yes'] },
+    when: { expeditedFuneral: ['yes'] },
     unless: { disposition: ['cremation', 'donation'] },
     due: DUE_ON_DATE_OF_DEATH,
     actions: [
