@@ -81,7 +81,7 @@ export const FIXTURE_RECORDS: PlanRecords = {
       packagePriceMinorUnits: 200_000,
       requiresCasket: true,
       notes: 'Given by phone',
-      totalChangedAt: updatedAt,
+      chosenTotalMinorUnits: 320_000,
       createdAt,
       updatedAt,
     },

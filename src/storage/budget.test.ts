@@ -18,7 +18,10 @@ import { saveBudget } from './budget';
 
 const maria = createPerson();
 const vendor = createVendor();
-const quote = createQuote(vendor, { packagePriceMinorUnits: 100_050 });
+const quote = createQuote(vendor, {
+  packagePriceMinorUnits: 100_050,
+  chosenTotalMinorUnits: 120_100,
+});
 const expense = createExpense({
   amountMinorUnits: 120_100,
   vendorId: vendor.id,
@@ -111,3 +114,11 @@ test.each(['plans', 'expenses', 'payments', 'repayments', 'quotes', 'quote_items
     );
   },
 );
+
+test('a currency change rescales the total at which a quote was chosen', async () => {
+  const context = await createTestContext(rows);
+
+  changeCurrency(context, 'JPY');
+
+  expect(readRows(context, 'quotes')).toMatchObject([{ chosenTotalMinorUnits: 1201 }]);
+});

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { BudgetDetails } from '@/lib/expenses/budgetForm';
+import { rescaleAmount } from '@/lib/money/rescaleAmount';
 import {
   type AmountRecord,
   type PlanAmounts,
@@ -17,12 +18,15 @@ import { listRepayments } from './repayments';
 import { expenses, payments, plans, quoteItems, quotes, repayments } from './schema';
 import type { WriteContext } from './WriteContext';
 
-function listPackagePrices(database: Database, planId: string): PlanAmounts['packagePrices'] {
-  const price = quotes.packagePriceMinorUnits;
+function listQuoteAmounts(
+  database: Database,
+  planId: string,
+  column: SQLiteColumn,
+): PlanAmounts['packagePrices'] {
   return database
-    .select({ id: quotes.id, quoteId: quotes.id, amountMinorUnits: sql<number>`${price}` })
+    .select({ id: quotes.id, quoteId: quotes.id, amountMinorUnits: sql<number>`${column}` })
     .from(quotes)
-    .where(and(eq(quotes.planId, planId), isNotNull(price)))
+    .where(and(eq(quotes.planId, planId), isNotNull(column)))
     .all();
 }
 
@@ -59,10 +63,20 @@ export function previewCurrencyChange(
     expenses: listExpenses(database, planId),
     payments: listPayments(database, planId),
     repayments: listRepayments(database, planId),
-    packagePrices: listPackagePrices(database, planId),
+    packagePrices: listQuoteAmounts(database, planId, quotes.packagePriceMinorUnits),
     quoteItems: listItemPrices(database, planId),
   };
   return rescalePlanAmounts(amounts, currency, details.currency);
+}
+
+/** The user never sees these totals, so they are in no preview and may round to zero. */
+function rescaleChosenTotals(database: Database, planId: string, toCurrency: string): void {
+  const { currency } = getPlan(database, planId);
+  const totals = listQuoteAmounts(database, planId, quotes.chosenTotalMinorUnits).map((total) => ({
+    id: total.id,
+    amountMinorUnits: rescaleAmount(total.amountMinorUnits, currency, toCurrency),
+  }));
+  updateAmounts(database, quotes.chosenTotalMinorUnits, totals);
 }
 
 function rescaleStoredAmounts({ database, planId }: WriteContext, details: BudgetDetails): void {
@@ -76,6 +90,7 @@ function rescaleStoredAmounts({ database, planId }: WriteContext, details: Budge
   updateAmounts(database, repayments.amountMinorUnits, amounts.repayments);
   updateAmounts(database, quotes.packagePriceMinorUnits, amounts.packagePrices);
   updateAmounts(database, quoteItems.amountMinorUnits, amounts.quoteItems);
+  rescaleChosenTotals(database, planId, details.currency);
 }
 
 /** Saves the budget and the currency. A new currency rescales every amount of the plan. */

@@ -83,5 +83,9 @@ export function chooseQuote(
     // Reusing the row keeps the note and the receipt that the user added.
     updateExpense(context, chosenExpense.id, getExpenseColumns(quote));
   }
-  database.update(quotes).set({ totalChangedAt: null }).where(eq(quotes.id, quoteId)).run();
+  database
+    .update(quotes)
+    .set({ chosenTotalMinorUnits: quote.totalMinorUnits })
+    .where(eq(quotes.id, quoteId))
+    .run();
 }

@@ -2,7 +2,7 @@ import { asc, eq, type SQL, sql } from 'drizzle-orm';
 
 import { groupBy } from '@/lib/groupBy';
 import type { QuoteDetails } from '@/lib/quotes/quoteForm';
-import { getQuoteTotal, type ItemizedQuote } from '@/lib/quotes/summarizeQuote';
+import type { ItemizedQuote } from '@/lib/quotes/summarizeQuote';
 import type { Quote } from '@/lib/types/quote';
 import type { Database } from '@/platform/PlatformAdapters';
 
@@ -50,23 +50,12 @@ export function saveQuote(
   details: QuoteDetails,
 ): void {
   const { items, ...columns } = details;
-  const savedQuote = findQuote(database, id);
-
-  if (savedQuote) {
-    const hasSameTotal = getQuoteTotal(savedQuote) === getQuoteTotal(details);
-    const totalChangedAt = hasSameTotal ? savedQuote.totalChangedAt : now;
-    database
-      .update(quotes)
-      .set({ ...columns, totalChangedAt, updatedAt: now })
-      .where(eq(quotes.id, id))
-      .run();
-    database.delete(quoteItems).where(eq(quoteItems.quoteId, id)).run();
-  } else {
-    database
-      .insert(quotes)
-      .values({ ...columns, id, planId, vendorId, kind, createdAt: now, updatedAt: now })
-      .run();
-  }
+  database
+    .insert(quotes)
+    .values({ ...columns, id, planId, vendorId, kind, createdAt: now, updatedAt: now })
+    .onConflictDoUpdate({ target: quotes.id, set: { ...columns, updatedAt: now } })
+    .run();
+  database.delete(quoteItems).where(eq(quoteItems.quoteId, id)).run();
 
   const itemRows = items.map((item, position) => ({
     ...item,

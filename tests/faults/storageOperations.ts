@@ -19,6 +19,7 @@ const NEW_PLAN_ID = 'new-plan';
 const PLAN_VALUES = { name: 'Plan for Mom', planningAhead: false, dateOfDeath: TODAY };
 const QUOTE_DETAILS = {
   packagePriceMinorUnits: null,
+  requiresCasket: false,
   items: [{ itemKey: 'basic_services', status: 'priced', amountMinorUnits: 90_000 }],
 };
 

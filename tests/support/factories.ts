@@ -121,7 +121,7 @@ export function createQuote(vendor, overrides = {}) {
     kind: 'cremation_with_service',
     packagePriceMinorUnits: null,
     requiresCasket: false,
-    totalChangedAt: null,
+    chosenTotalMinorUnits: null,
     notes: null,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,

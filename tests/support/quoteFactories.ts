@@ -18,7 +18,7 @@ function getAnswerColumns(answer) {
  */
 export function createQuoteSummary(vendorName, answers, overrides = {}) {
   const vendor = overrides.vendor ?? createVendor({ name: vendorName });
-  const quote = createQuote(vendor, { totalChangedAt: null, ...overrides });
+  const quote = createQuote(vendor, overrides);
   const items = Object.entries(answers).map(([key, answer]) =>
     createQuoteItem(quote, {
       ...(/^[A-Z]/.test(key) ? { itemKey: null, customLabel: key } : { itemKey: key }),

@@ -77,7 +77,7 @@ const quoteSchema = v.object({
   packagePriceMinorUnits: v.nullable(priceSchema),
   requiresCasket: v.boolean(),
   notes: nullableTextSchema,
-  totalChangedAt: v.nullable(instantSchema),
+  chosenTotalMinorUnits: v.nullable(priceSchema),
   ...timestampEntries,
 });
 

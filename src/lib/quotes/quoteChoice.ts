@@ -64,7 +64,10 @@ export function hasChangedSinceChosen(
   chosenExpense: LedgerEntry | null,
 ): boolean {
   if (chosenExpense?.quoteId !== quote.id) return false;
-  return quote.totalChangedAt !== null && quote.totalMinorUnits !== chosenExpense.amountMinorUnits;
+  return (
+    quote.totalMinorUnits !== quote.chosenTotalMinorUnits &&
+    quote.totalMinorUnits !== chosenExpense.amountMinorUnits
+  );
 }
 
 /** Sums the expenses that may already hold part of the bill, such as a deposit entered by hand. */

@@ -21,8 +21,8 @@ export type Quote = {
   /** True when the vendor said that a casket must be bought. */
   requiresCasket: boolean;
   notes: string | null;
-  /** When an edit last changed the total. Choosing the quote resets it to null. */
-  totalChangedAt: Instant | null;
+  /** The total when the quote was last chosen, or null if it never was. */
+  chosenTotalMinorUnits: number | null;
   createdAt: Instant;
   updatedAt: Instant;
 };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { createExpense, createPayment, createPlan } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { openComparison } from '@tests/support/quoteActions';
+import { openComparison, toggleItemStatus } from '@tests/support/quoteActions';
 import { createQuoteSummary, getQuoteRows } from '@tests/support/quoteFactories';
 import { fillField, press } from '@tests/support/userActions';
 
@@ -46,8 +46,12 @@ test('a chosen quote that changed says so and updates its expense', async () => 
   expect(screen.queryByText(CHANGED_TITLE)).toBeNull();
 });
 
-test('an edited expense is not reported as a changed quote', async () => {
-  await launchComparison([oakHill], { expenses: [expense] });
+test('a quote edit that was undone is not reported, although the expense differs', async () => {
+  await launchComparison([{ ...oakHill, chosenTotalMinorUnits: 200_000 }], { expenses: [expense] });
+  await press(/^Oak Hill, Still to ask/);
+  await toggleItemStatus('Basic services fee', 'Included');
+  await toggleItemStatus('Basic services fee', 'Included');
+  await press('Save');
 
   expect(screen.getByText('You chose Oak Hill')).toBeVisible();
   expect(screen.queryByText(CHANGED_TITLE)).toBeNull();

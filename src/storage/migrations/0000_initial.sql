@@ -133,7 +133,7 @@ CREATE TABLE `quotes` (
 	`package_price_minor_units` integer,
 	`requires_casket` integer NOT NULL,
 	`notes` text,
-	`total_changed_at` text,
+	`chosen_total_minor_units` integer,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
 	FOREIGN KEY (`plan_id`) REFERENCES `plans`(`id`) ON UPDATE no action ON DELETE cascade,

@@ -18,7 +18,7 @@ export const quotes = sqliteTable(
     packagePriceMinorUnits: integer('package_price_minor_units'),
     requiresCasket: integer('requires_casket', { mode: 'boolean' }).notNull(),
     notes: text('notes'),
-    totalChangedAt: text('total_changed_at'),
+    chosenTotalMinorUnits: integer('chosen_total_minor_units'),
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
   },
