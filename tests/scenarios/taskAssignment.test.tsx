@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { createPerson, createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
@@ -7,7 +8,7 @@ async function assignTask(title, name) {
   await press(title);
   await press(/^Assigned to/);
   await fillField('Type a name', name);
-  await press(/^Use/);
+  fireEvent(screen.getByLabelText('Type a name'), 'submitEditing');
   await press('Save');
 }
 
@@ -21,8 +22,8 @@ test('the filter shows only the tasks assigned to a newly named person', async (
   expect(getLabels('checkbox')).toEqual(['B']);
 });
 
-test('a name typed in another case is the same person', async () => {
-  const maria = createPerson({ name: 'Maria' });
+test('a name typed in another case or without its accent is the same person', async () => {
+  const maria = createPerson({ name: 'María' });
   const context = await launchApp({ people: [maria], tasks: [createTask({ title: 'A' })] });
   await openTab('Checklist');
 

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { flushUpdates, launchApp } from './launchApp';
 import { fillField, openTab, press } from './userActions';
@@ -28,7 +28,8 @@ export async function enterPayer(name) {
   );
   await flushUpdates();
   await fillField('Type a name', name);
-  await press(`Use “${name}”`);
+  fireEvent(screen.getByLabelText('Type a name'), 'submitEditing');
+  await flushUpdates();
 }
 
 /** `result` is what the picker returns: a list of files, or `'denied'`. */

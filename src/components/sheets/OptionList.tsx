@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/form/ButtonRow';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { SearchBox } from '@/components/form/SearchBox';
 import { Hairline } from '@/components/layout/Hairline';
+import { compareText } from '@/lib/text/compareText';
 import { matchesQuery } from '@/lib/text/matchesQuery';
 import { normalizeLine } from '@/lib/text/normalizeLine';
 import type { Option } from '@/lib/types/common';
@@ -35,7 +36,8 @@ export function OptionList<Value>({
   const [query, setQuery] = useState('');
 
   const typedText = normalizeLine(query);
-  const canEnterText = onEnterText !== undefined && typedText !== '';
+  const typedOption = options.find((option) => compareText(option.label, typedText) === 0);
+  const canEnterText = onEnterText !== undefined && typedText !== '' && !typedOption;
   // The first option only clears the field, so with no other the user has to type.
   const needsTyping = onEnterText !== undefined && options.length <= 1;
   const matchingOptions = options.filter((option) => matchesQuery(query, [option.label]));
@@ -46,6 +48,7 @@ export function OptionList<Value>({
   }
 
   function handleEnterText(): void {
+    if (typedOption) return handleSelect(typedOption.value);
     if (!canEnterText) return;
     onEnterText(typedText);
     onClose();
