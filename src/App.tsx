@@ -23,6 +23,8 @@ export function App({ platform }: AppProps): ReactNode {
           <KeyboardProvider>
             <StatusBar style="auto" />
             <ErrorBoundary
+              // An error in the first render comes before the effect that hides the splash screen.
+              onError={() => platform.hideSplashScreen()}
               fallbackRender={({ resetErrorBoundary }) => (
                 <ErrorScreen cause="render_error" onRetry={resetErrorBoundary} />
               )}

@@ -46,3 +46,12 @@ test('a render error shows the error screen', async () => {
 
   expect(screen.getByText('Something went wrong')).toBeVisible();
 });
+
+test('an error in the first render still hides the splash screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const hideSplashScreen = jest.fn();
+
+  await launchApp({ tasks: [createTask({ dueDate: 'not a date' })] }, { hideSplashScreen });
+
+  expect(hideSplashScreen).toHaveBeenCalled();
+});

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/form/FieldError';
 import type { FieldProps } from '@/components/form/FieldProps';
+import { HIDES_VISIBLE_LABEL } from '@/components/form/inputPlatformRules';
 import { AppText } from '@/components/text/AppText';
 import { AppTextInput } from '@/components/text/AppTextInput';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
@@ -56,7 +57,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
       onPress={() => inputProps.ref.current?.focus()}
       className="items-center rounded-2xl bg-surface px-4 pt-3"
     >
-      <AppText aria-hidden variant="secondary">
+      <AppText aria-hidden={HIDES_VISIBLE_LABEL} variant="secondary">
         {label}
       </AppText>
       <View className="max-w-full flex-row items-center gap-1 pb-3 pl-4">
@@ -74,7 +75,8 @@ export function LargeAmountField<Values extends FieldValues, Output>({
           keyboardType="decimal-pad"
           returnKeyType="done"
           autoFocus={autoFocus}
-          selectTextOnFocus
+          // Android selects the text again when the input resizes, so a digit would replace it.
+          selectTextOnFocus={Platform.OS !== 'android'}
           allowFontScaling={false}
           className="shrink p-0"
           style={{ fontFamily, fontSize, width }}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { FieldError } from '@/components/form/FieldError';
+import { HIDES_VISIBLE_LABEL } from '@/components/form/inputPlatformRules';
 import { RowGroup } from '@/components/form/RowGroup';
 import { AppText } from '@/components/text/AppText';
 import { AppTextInput } from '@/components/text/AppTextInput';
@@ -26,7 +27,7 @@ export function PdfPasswordForm({ wasRejected, onSubmit }: PdfPasswordFormProps)
       </AppText>
       <RowGroup footer="Rosemary does not save the password.">
         <>
-          <AppText aria-hidden variant="secondary" className="pt-3">
+          <AppText aria-hidden={HIDES_VISIBLE_LABEL} variant="secondary" className="pt-3">
             Password
           </AppText>
           <AppTextInput

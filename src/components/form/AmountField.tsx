@@ -13,6 +13,7 @@ import type { IconName } from '@/lib/types/common';
 
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
+import { HIDES_VISIBLE_LABEL, VALUE_ALIGNMENT_CLASS } from './inputPlatformRules';
 
 type AmountFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output, string> &
   TextInputProps & { icon?: IconName };
@@ -32,7 +33,10 @@ export function AmountField<Values extends FieldValues, Output>({
   return (
     <>
       <View className={isCompact ? 'gap-2 py-3' : 'flex-row items-center gap-3 py-1.5'}>
-        <View aria-hidden className={`flex-row items-center gap-3 ${isCompact ? '' : 'flex-1'}`}>
+        <View
+          aria-hidden={HIDES_VISIBLE_LABEL}
+          className={`flex-row items-center gap-3 ${isCompact ? '' : 'flex-1'}`}
+        >
           {icon && <AppIcon name={icon} />}
           <AppText className="shrink">{label}</AppText>
         </View>
@@ -48,7 +52,7 @@ export function AmountField<Values extends FieldValues, Output>({
             returnKeyType="done"
             {...textInputProps}
             {...inputProps}
-            className="flex-1 pl-1 pr-3 text-right"
+            className={`flex-1 pl-1 pr-3 ${VALUE_ALIGNMENT_CLASS}`}
           />
         </View>
       </View>

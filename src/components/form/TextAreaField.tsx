@@ -8,6 +8,7 @@ import { useTextField } from '@/hooks/useTextField';
 
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
+import { HIDES_VISIBLE_LABEL } from './inputPlatformRules';
 
 type TextAreaFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output, string> &
   TextInputProps;
@@ -22,7 +23,7 @@ export function TextAreaField<Values extends FieldValues, Output>({
   const { inputProps, errorMessage } = useTextField(control, name);
   return (
     <>
-      <AppText aria-hidden variant="secondary" className="pt-3">
+      <AppText aria-hidden={HIDES_VISIBLE_LABEL} variant="secondary" className="pt-3">
         {label}
       </AppText>
       <AppTextInput

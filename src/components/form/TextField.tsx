@@ -11,6 +11,7 @@ import type { IconName } from '@/lib/types/common';
 
 import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldProps';
+import { HIDES_VISIBLE_LABEL, VALUE_ALIGNMENT_CLASS } from './inputPlatformRules';
 
 type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output, string> &
   TextInputProps & { icon: IconName };
@@ -29,7 +30,7 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <>
       <View className={isCompact ? 'pt-3' : 'flex-row items-center gap-3 py-0.5'}>
-        <View aria-hidden className="shrink flex-row items-center gap-3">
+        <View aria-hidden={HIDES_VISIBLE_LABEL} className="shrink flex-row items-center gap-3">
           <AppIcon name={icon} />
           <AppText className="shrink">{label}</AppText>
         </View>
@@ -38,7 +39,7 @@ export function TextField<Values extends FieldValues, Output>({
           returnKeyType="done"
           {...textInputProps}
           {...inputProps}
-          className={isCompact ? 'px-0 py-2' : 'min-w-28 flex-1 text-right'}
+          className={isCompact ? 'px-0 py-2' : `min-w-28 flex-1 ${VALUE_ALIGNMENT_CLASS}`}
         />
       </View>
       <FieldError message={errorMessage} />
