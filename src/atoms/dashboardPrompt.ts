@@ -1,6 +1,5 @@
 import { atom } from 'jotai';
 
-import { TASK_LIBRARY } from '@/content/tasks';
 import { selectPrompt } from '@/lib/dashboard/selectPrompt';
 import { shouldAskIfFuneralHeld } from '@/lib/tailoring/funeralHeld';
 
@@ -8,13 +7,18 @@ import { needsBackupReminderAtom } from './backup';
 import { todayAtom } from './clock';
 import { promptDismissalsAtom } from './dismissedPrompts';
 import { planAtom } from './plan';
-import { tasksAtom } from './tasks';
+import { tailoringAnswersAtom } from './tailoring';
+import { preFuneralTasksAtom } from './tasks';
 
 export const dashboardPromptAtom = atom((get) => {
   const plan = get(planAtom);
+  const today = get(todayAtom);
   return selectPrompt({
-    mayFuneralBeHeld: shouldAskIfFuneralHeld(TASK_LIBRARY, plan, get(tasksAtom), get(todayAtom)),
-    serviceDate: plan.serviceDate,
+    plan,
+    today,
+    mayFuneralBeHeld:
+      shouldAskIfFuneralHeld(plan, get(tailoringAnswersAtom), today) &&
+      get(preFuneralTasksAtom).length > 0,
     needsBackupReminder: get(needsBackupReminderAtom),
     dismissals: get(promptDismissalsAtom),
   });

@@ -7,7 +7,7 @@ import { tailoringAnswersSchema } from '@/lib/types/tailoring';
 import { listTailoringQuestions } from './tailoringQuestions';
 import { TASK_LIBRARY } from './tasks';
 
-test.each(Object.entries(tailoringAnswersSchema.entries))(
+test.each(Object.entries(v.omit(tailoringAnswersSchema, ['funeralHeld']).entries))(
   'offers every "%s" answer of the schema',
   (key, schema) => {
     const { options } = listTailoringQuestions(false).find((question) => question.key === key);

@@ -23,7 +23,7 @@ const QUESTIONS: TailoringQuestion[] = [
     options: [
       { value: 'expected', label: 'Expected' },
       { value: 'sudden', label: 'Sudden' },
-      { value: 'away', label: 'Away from home' },
+      { value: 'away', label: 'While traveling or far away' },
     ],
   },
   {
@@ -67,7 +67,7 @@ const QUESTIONS: TailoringQuestion[] = [
       { value: 'owned', label: 'A home they owned' },
       { value: 'rented', label: 'A rented home' },
       { value: 'care_facility', label: 'A nursing or care home' },
-      { value: 'with_others', label: "Someone else's home" },
+      { value: 'with_others', label: 'Someone else’s home' },
     ],
   },
   {
@@ -78,6 +78,7 @@ const QUESTIONS: TailoringQuestion[] = [
       { value: 'self_employed', label: 'Self-employed' },
       { value: 'retired', label: 'Retired' },
       { value: 'none', label: 'Not working' },
+      { value: 'child', label: 'They were a child' },
     ],
   },
   {

@@ -5,6 +5,10 @@ import { launchApp, restartApp } from '@tests/support/launchApp';
 import { press, returnToForeground } from '@tests/support/userActions';
 
 const firstTask = createTask({ title: 'Tell the family' });
+const rowsWithoutBackup = {
+  plans: [createPlan({ createdAt: '2026-12-01T12:00:00.000Z' })],
+  documents: [createDocument()],
+};
 
 test('the next step opens its task', async () => {
   await launchApp({ tasks: [firstTask] });
@@ -68,7 +72,7 @@ test('a dismissed questions card stays hidden after a restart', async () => {
 });
 
 test('shows one prompt at a time', async () => {
-  await launchApp({ documents: [createDocument()] });
+  await launchApp(rowsWithoutBackup);
   expect(screen.queryByText('Answer questions')).toBeNull();
 
   await press('Dismiss backup reminder');
@@ -78,7 +82,7 @@ test('shows one prompt at a time', async () => {
 });
 
 test('the backup reminder opens the backup screen', async () => {
-  await launchApp({ documents: [createDocument()] });
+  await launchApp(rowsWithoutBackup);
 
   await press('This plan has no backup. Back up now');
 

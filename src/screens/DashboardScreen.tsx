@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 
+import { dashboardPromptAtom } from '@/atoms/dashboardPrompt';
 import { planAtom } from '@/atoms/plan';
 import { nextStepAtom, overallProgressAtom } from '@/atoms/tasks';
 import { PillButton } from '@/components/buttons/PillButton';
@@ -21,6 +22,8 @@ export function DashboardScreen(): ReactNode {
   const plan = useAtomValue(planAtom);
   const nextStep = useAtomValue(nextStepAtom);
   const hasTasks = useAtomValue(overallProgressAtom).totalCount > 0;
+  // Until this question is answered, the next step may be long past.
+  const isPromptFirst = useAtomValue(dashboardPromptAtom) === 'funeral_held';
 
   return (
     <ScrollScreen
@@ -35,6 +38,7 @@ export function DashboardScreen(): ReactNode {
       }
     >
       <ProgressSummary />
+      {isPromptFirst && <DashboardPrompt />}
       {nextStep && <NextStepCard task={nextStep} />}
       {!nextStep && hasTasks && (
         <AppText color="textSecondary">Nothing on your checklist needs you now.</AppText>
@@ -42,7 +46,7 @@ export function DashboardScreen(): ReactNode {
       {!hasTasks && (
         <PillButton label="Add a task" onPress={() => navigation.navigate('TaskEdit', {})} />
       )}
-      <DashboardPrompt />
+      {!isPromptFirst && <DashboardPrompt />}
       <BudgetCard />
       <SectionTiles />
       <RowGroup>

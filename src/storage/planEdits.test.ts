@@ -6,7 +6,7 @@ import { writeToPlan } from '@/services/writeToPlan';
 
 import { editPlanDetails, editTailoring } from './planEdits';
 
-const STATEMENTS = ['INSERT ON dismissed_prompts', 'UPDATE ON plans', 'INSERT ON tasks'];
+const STATEMENTS = ['UPDATE ON plans', 'INSERT ON tasks'];
 
 const plan = createPlan({ planningAhead: true });
 
@@ -20,10 +20,9 @@ test.each(STATEMENTS)('a failure in %s rolls back the switch to a death', async 
   ).toThrow();
 
   expect(readRows(context, 'plans')).toEqual([plan]);
-  expect(readRows(context, 'dismissedPrompts')).toEqual([]);
 });
 
-test.each(['INSERT ON tailoring_answers', ...STATEMENTS])(
+test.each(['INSERT ON tailoring_answers', 'INSERT ON dismissed_prompts', ...STATEMENTS])(
   'a failure in %s rolls back the answers',
   async (statement) => {
     const context = await createTestContext({ plans: [plan] });

@@ -4,16 +4,19 @@ import type { ChecklistChanges } from '@/lib/types/tailoring';
 
 import { clearPromptDismissal, dismissPrompt } from './dismissedPrompts';
 import { getPlan, updatePlan } from './plans';
-import { saveTailoringAnswers, syncTemplateTasks } from './tailoring';
+import { saveTailoringAnswers, syncTemplateTasks, updateTailoringAnswers } from './tailoring';
+import { copyDispositionToWish } from './wishes';
 import type { WriteContext } from './WriteContext';
 
 export function editPlanDetails(context: WriteContext, details: PlanDetails): ChecklistChanges {
   const { database, planId } = context;
-  const isSwitchToDeath = getPlan(database, planId).planningAhead && !details.planningAhead;
-  if (isSwitchToDeath) {
-    // A death has more questions. They are offered again, and the backup reminder would hide them.
+  const wasPlanningAhead = getPlan(database, planId).planningAhead;
+  if (wasPlanningAhead && !details.planningAhead) {
+    // A death has more questions, so they are offered again.
     clearPromptDismissal(context, 'tailoring');
-    dismissPrompt(context, 'backup');
+  }
+  if (!wasPlanningAhead && details.planningAhead) {
+    updateTailoringAnswers(context, { funeralHeld: undefined });
   }
   updatePlan(database, planId, details);
   return syncTemplateTasks(context);
@@ -24,6 +27,7 @@ export function editTailoring(
   { answers, serviceDate }: TailoringDetails,
 ): ChecklistChanges {
   saveTailoringAnswers(context, answers);
+  copyDispositionToWish(context);
   updatePlan(context.database, context.planId, { serviceDate });
   dismissPrompt(context, 'tailoring');
   return syncTemplateTasks(context);

@@ -47,10 +47,10 @@ beforeEach(async () => {
 });
 
 describe('answers', () => {
-  test('are null for a plan that never answered', () => {
+  test('are empty for a plan that never answered', () => {
     runWrite(saveTailoringAnswers, { veteran: 'yes' });
 
-    expect(getTailoringAnswers(context.database, 'plan-2')).toBeNull();
+    expect(getTailoringAnswers(context.database, 'plan-2')).toEqual({});
   });
 
   test('are replaced by a later save', () => {
@@ -130,6 +130,14 @@ describe('resetChecklist', () => {
     runWrite(resetChecklist, { keepsOwnTasks: true });
 
     expect(findTask('make-first-call')).toEqual({ ...seededTask, notes: 'Night line' });
+  });
+
+  test('clears only the funeralHeld answer', () => {
+    runWrite(saveTailoringAnswers, { veteran: 'yes', funeralHeld: 'yes' });
+
+    runWrite(resetChecklist, { keepsOwnTasks: true });
+
+    expect(getTailoringAnswers(context.database, PLAN_ID)).toEqual({ veteran: 'yes' });
   });
 
   test('restores a deleted task and forgets the deletion', () => {

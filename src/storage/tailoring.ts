@@ -13,14 +13,13 @@ import { deletedTemplateTasks, tailoringAnswers } from './schema';
 import { deleteTaskRows, insertTasks, listTasks } from './tasks';
 import type { WriteContext } from './WriteContext';
 
-/** Returns null if the questions were never answered for `planId`. */
-export function getTailoringAnswers(database: Database, planId: string): TailoringAnswers | null {
+export function getTailoringAnswers(database: Database, planId: string): TailoringAnswers {
   const [row] = database
     .select()
     .from(tailoringAnswers)
     .where(eq(tailoringAnswers.planId, planId))
     .all();
-  return row?.answers ?? null;
+  return row?.answers ?? {};
 }
 
 /** Replaces the plan's answers. The tasks change only at the next `syncTemplateTasks`. */
@@ -30,6 +29,12 @@ export function saveTailoringAnswers(context: WriteContext, answers: TailoringAn
     .values({ planId: context.planId, answers })
     .onConflictDoUpdate({ target: tailoringAnswers.planId, set: { answers } })
     .run();
+}
+
+/** Saves only the answers that `changes` names. An undefined value clears its answer. */
+export function updateTailoringAnswers(context: WriteContext, changes: TailoringAnswers): void {
+  const answers = getTailoringAnswers(context.database, context.planId);
+  saveTailoringAnswers(context, { ...answers, ...changes });
 }
 
 function readTailoringInput({ database, planId, now, generateId }: WriteContext): TailoringInput {
@@ -42,7 +47,7 @@ function readTailoringInput({ database, planId, now, generateId }: WriteContext)
   return {
     library: TASK_LIBRARY,
     plan: getPlan(database, planId),
-    answers: getTailoringAnswers(database, planId) ?? {},
+    answers: getTailoringAnswers(database, planId),
     tasks: listTasks(database, planId),
     deletedTemplateKeys: new Set(deletedRows.map((row) => row.templateKey)),
     now,
@@ -88,6 +93,7 @@ export function resetChecklist(
     .delete(deletedTemplateTasks)
     .where(eq(deletedTemplateTasks.planId, context.planId))
     .run();
+  updateTailoringAnswers(context, { funeralHeld: undefined });
 
   const input = readTailoringInput(context);
   replaceTasks(context, input.tasks, resetTasks(input, keepsOwnTasks));

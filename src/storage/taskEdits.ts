@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 
+import { createBlankTask } from '@/lib/checklist/createBlankTask';
 import { applyTaskDetails, getDoneColumns, type TaskDetails } from '@/lib/checklist/taskForm';
 import type { Phase, Task } from '@/lib/types/task';
 
 import { resolvePersonId } from './people';
-import { deletedTemplateTasks } from './schema';
+import { deletedTemplateTasks, tasks } from './schema';
 import { deleteTaskRows, getTask, insertTasks, listTasks, updateTask } from './tasks';
 import type { WriteContext } from './WriteContext';
 
@@ -18,24 +19,18 @@ function getEndPosition(context: WriteContext, phase: Phase): number {
 
 /** Adds a task at the end of its phase. */
 export function addTask(context: WriteContext, details: TaskDetails): void {
-  const blankTask: Task = {
+  const blankTask = createBlankTask({
     id: context.generateId(),
     planId: context.planId,
     templateKey: null,
     title: details.title,
-    notes: null,
     phase: details.phase,
     position: getEndPosition(context, details.phase),
-    dueDate: null,
-    dueAt: null,
-    isDueSetByUser: false,
-    isEdited: false,
-    assigneeId: resolvePersonId(context, details.assigneeName),
-    done: false,
-    doneAt: null,
     updatedAt: context.now,
-  };
-  insertTasks(context.database, [applyTaskDetails(blankTask, details, context.now)]);
+  });
+  const task = applyTaskDetails(blankTask, details, context.now);
+  const assigneeId = resolvePersonId(context, details.assigneeName);
+  insertTasks(context.database, [{ ...task, assigneeId }]);
 }
 
 /** A task whose phase changes goes to the end of its new phase. */
@@ -48,8 +43,16 @@ export function editTask(context: WriteContext, taskId: string, details: TaskDet
   });
 }
 
-export function setTaskDone(context: WriteContext, taskId: string, done: boolean): void {
-  updateTask(context, taskId, getDoneColumns(done, context.now));
+export function setTasksDone(
+  { database, now }: WriteContext,
+  taskIds: string[],
+  done: boolean,
+): void {
+  database
+    .update(tasks)
+    .set({ ...getDoneColumns(done, now), updatedAt: now })
+    .where(inArray(tasks.id, taskIds))
+    .run();
 }
 
 /** Swaps the task with its neighbor at `offset`. Does nothing at either end of the phase. */
@@ -83,4 +86,15 @@ export function restoreTask({ database }: WriteContext, task: Task): void {
       ),
     )
     .run();
+}
+
+/** Inserts `task` again if tailoring removed it, replacing any copy that tailoring added since. */
+export function restoreRemovedTask({ database, planId }: WriteContext, task: Task): void {
+  if (task.templateKey === null) return;
+  const hasTemplateKey = and(eq(tasks.planId, planId), eq(tasks.templateKey, task.templateKey));
+  database
+    .delete(tasks)
+    .where(and(hasTemplateKey, ne(tasks.id, task.id)))
+    .run();
+  database.insert(tasks).values(task).onConflictDoNothing().run();
 }

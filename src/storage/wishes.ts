@@ -1,6 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
 import { isServiceDateValid } from '@/lib/plans/planForm';
+import { parseDisposition } from '@/lib/tailoring/parseDisposition';
+import type { CalendarDate } from '@/lib/types/common';
 import type { ChecklistChanges } from '@/lib/types/tailoring';
 import type { WishesDetails } from '@/lib/wishes/wishesForm';
 import type { WishValues } from '@/lib/wishes/wishTypes';
@@ -8,7 +10,7 @@ import type { Database } from '@/platform/PlatformAdapters';
 
 import { getPlan, updatePlan } from './plans';
 import { wishes } from './schema';
-import { syncTemplateTasks } from './tailoring';
+import { getTailoringAnswers, syncTemplateTasks, updateTailoringAnswers } from './tailoring';
 import type { WriteContext } from './WriteContext';
 
 export function getWishValues(database: Database, planId: string): WishValues {
@@ -26,23 +28,50 @@ function saveWish(context: WriteContext, fieldKey: string, value: string | null)
   if (value !== null) database.insert(wishes).values({ planId, fieldKey, value, updatedAt }).run();
 }
 
+/** Makes the `disposition` wish agree with the answer. */
+export function copyDispositionToWish(context: WriteContext): void {
+  const { database, planId } = context;
+  const disposition = parseDisposition(getTailoringAnswers(database, planId).disposition);
+  if (disposition === parseDisposition(getWishValues(database, planId).disposition)) return;
+  saveWish(context, 'disposition', disposition ?? null);
+}
+
+/** Makes the `disposition` answer agree with the wish. Returns true if the answer changed. */
+function copyDispositionToAnswer(context: WriteContext): boolean {
+  const { database, planId } = context;
+  const disposition = parseDisposition(getWishValues(database, planId).disposition);
+  if (disposition === parseDisposition(getTailoringAnswers(database, planId).disposition))
+    return false;
+  updateTailoringAnswers(context, { disposition });
+  return true;
+}
+
+/** Ignores a `serviceDate` before the date of death. Returns true if the date changed. */
+function saveServiceDate(
+  { database, planId }: WriteContext,
+  serviceDate: CalendarDate | null,
+): boolean {
+  const plan = getPlan(database, planId);
+  if (serviceDate === plan.serviceDate) return false;
+  if (!isServiceDateValid({ dateOfDeath: plan.dateOfDeath, serviceDate })) return false;
+  updatePlan(database, planId, { serviceDate });
+  return true;
+}
+
 /**
- * Writes the fields that differ, except a `serviceDate` before the date of death. Returns the
- * checklist's changes if the service date was written.
+ * Writes the fields that differ. Returns the checklist's changes if the disposition or the service
+ * date changed, and null otherwise.
  */
 export function saveWishes(
   context: WriteContext,
   { values, serviceDate }: WishesDetails,
 ): ChecklistChanges | null {
-  const { database, planId } = context;
-  const storedValues = getWishValues(database, planId);
+  const storedValues = getWishValues(context.database, context.planId);
   for (const [fieldKey, value] of Object.entries(values)) {
     if (value !== (storedValues[fieldKey] ?? null)) saveWish(context, fieldKey, value);
   }
 
-  const plan = getPlan(database, planId);
-  if (serviceDate === plan.serviceDate) return null;
-  if (!isServiceDateValid({ dateOfDeath: plan.dateOfDeath, serviceDate })) return null;
-  updatePlan(database, planId, { serviceDate });
-  return syncTemplateTasks(context);
+  const hasDispositionChanged = copyDispositionToAnswer(context);
+  const hasServiceDateChanged = saveServiceDate(context, serviceDate);
+  return hasDispositionChanged || hasServiceDateChanged ? syncTemplateTasks(context) : null;
 }

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { failWrites } from '@tests/support/failWrites';
 import { restartApp } from '@tests/support/launchApp';
-import { completeFirstRun, readTemplateTasks } from '@tests/support/planActions';
+import {
+  answerQuestion,
+  completeFirstRun,
+  readTemplateTasks,
+  saveAnswers,
+} from '@tests/support/planActions';
 import { press } from '@tests/support/userActions';
 
 const QUESTION = 'Has the funeral taken place?';
@@ -32,6 +37,18 @@ test('one tap marks the steps before the funeral done and leaves the essentials 
     'notify-social-security': { done: false },
   });
   expect(screen.getByText(`${readDoneTasks(context).length} steps marked done`)).toBeVisible();
+});
+
+test('answering the questions afterwards adds only steps that follow the funeral', async () => {
+  const context = await completeFirstRun(EIGHT_DAYS_AGO);
+  await press('Yes, mark as done');
+
+  await press('Answer questions');
+  await answerQuestion(/burial or a cremation/, 'Cremation');
+  await saveAnswers(context);
+
+  expect(readTemplateTasks(context)).toHaveProperty('collect-ashes');
+  expect(readTemplateTasks(context)).not.toHaveProperty('authorize-cremation');
 });
 
 test('Undo reopens only the steps that the tap marked done', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { insertRows, readRows } from '@tests/support/createTestContext';
 import { TODAY } from '@tests/support/createTestPlatform';
-import { createDocument, createExpense, createVendor } from '@tests/support/factories';
+import {
+  createDocument,
+  createExpense,
+  createPlan,
+  createTask,
+  createVendor,
+} from '@tests/support/factories';
+import { launchApp } from '@tests/support/launchApp';
 import {
   answerQuestion,
   completeFirstRun,
@@ -55,6 +62,34 @@ test('after a death the Dashboard shows the first call as the next step', async 
   await recordDeath(context);
 
   expect(screen.getByLabelText(/^Next step, Call the hospice/)).toBeVisible();
+});
+
+test('after a death an overdue planning task is not the next step', async () => {
+  const context = await launchApp({
+    plans: [createPlan({ planningAhead: true })],
+    tasks: [
+      createTask({
+        templateKey: 'ahead-record-donor-wishes',
+        dueDate: '2026-12-01',
+        isDueSetByUser: true,
+      }),
+    ],
+  });
+
+  await recordDeath(context);
+
+  expect(screen.getByLabelText(/^Next step, Call the hospice/)).toBeVisible();
+});
+
+test('a wish for body donation reaches the checklist after a death', async () => {
+  const context = await completeFirstRun(null);
+  await press('Wishes and key facts');
+  await press(/^Body donation/, 'radio');
+  await press('Back');
+
+  await recordDeath(context);
+
+  expect(readTemplateTasks(context)).toHaveProperty('call-donation-program');
 });
 
 test('recording a death keeps the notes on a planning task', async () => {

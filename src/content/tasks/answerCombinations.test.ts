@@ -27,7 +27,9 @@ const EXCLUSIVE_GROUPS = [
   ['choose-officiant', 'choose-celebrant', 'call-clergy'],
   ['check-military-service', 'find-discharge-papers'],
   ['check-on-dependents-and-pets', 'arrange-dependent-care', 'arrange-pet-care'],
-  ['ask-about-survivor-benefits', 'claim-spouse-benefits', 'confirm-who-decides'],
+  ['ask-about-survivor-benefits', 'claim-spouse-benefits'],
+  ['ask-about-survivor-benefits', 'claim-dependent-benefits'],
+  ['claim-spouse-benefits', 'confirm-who-decides'],
   ['contact-employer-or-pension', 'claim-work-benefits', 'notify-pension-plans'],
   ['find-will', 'search-for-will', 'file-will', 'choose-administrator'],
   ['find-grief-support', 'find-hospice-support', 'find-sudden-loss-support'],
@@ -66,11 +68,14 @@ function getImmediateKeys(tasks) {
   return getKeys(tasks.filter((task) => task.phase === 'immediate'));
 }
 
-/** Answers one question at a time with the option whose task count `selectCount` prefers. */
+/** Answers one question at a time, for an adult, with the option that `selectCount` prefers. */
 function findExtremeTaskCount(selectCount) {
   let answers = {};
   for (const { key, options } of QUESTIONS) {
-    const candidates = [answers, ...options.map(({ value }) => ({ ...answers, [key]: value }))];
+    const candidates = [
+      answers,
+      ...options.map(({ value }) => ({ ...answers, [key]: value })),
+    ].filter(({ job }) => job !== 'child');
     const counts = candidates.map((candidate) => seedTasks(candidate).length);
     answers = candidates[counts.indexOf(selectCount(...counts))];
   }
@@ -92,6 +97,8 @@ describe('with no answers', () => {
 
     expect(getKeys(tasks.filter((task) => !preFuneralTasks.includes(task)))).toEqual([
       'secure-home',
+      'plan-how-to-pay',
+      'check-military-service',
       'gather-papers',
       'order-death-certificates',
     ]);
@@ -123,7 +130,11 @@ describe('over 1,000 seeded combinations of answers and dates', () => {
       'has no overdue task',
       (tasks) => tasks.every(({ dueDate }) => dueDate === null || dueDate >= TODAY),
     ],
-    ['has 45 to 65 tasks', (tasks) => tasks.length >= 45 && tasks.length <= 65],
+    ['has at most 65 tasks', (tasks) => tasks.length <= 65],
+    [
+      'dates at most two Immediate tasks',
+      (tasks) => getImmediateKeys(tasks.filter((task) => task.dueDate)).length <= 2,
+    ],
   ])('an after-death checklist %s', (_description, isValid) => {
     expect(findCounterexample('afterDeath', isValid)).toBeUndefined();
   });
@@ -148,7 +159,7 @@ describe('over 1,000 seeded combinations of answers and dates', () => {
   });
 });
 
-test('the shortest checklist has at least 45 tasks', () => {
+test('the shortest checklist for an adult has at least 45 tasks', () => {
   expect(findExtremeTaskCount(Math.min)).toBeGreaterThanOrEqual(45);
 });
 
@@ -173,3 +184,23 @@ test.each(['jewish', 'muslim', 'hindu'])(
     expect(getKeys(tasks)).toContain('decide-disposition');
   },
 );
+
+test.each(['list-debts', 'file-final-tax-return', 'ask-about-probate', 'confirm-who-decides'])(
+  'the checklist for a child omits "%s"',
+  (key) => {
+    expect(getKeys(seedTasks({ job: 'child', spouse: 'no' }))).not.toContain(key);
+  },
+);
+
+test('a family with no spouse is still told about survivor benefits', () => {
+  expect(getKeys(seedTasks({ spouse: 'no' }))).toContain('ask-about-survivor-benefits');
+});
+
+test.each([
+  [-1, true],
+  [-2, false],
+])('for a death %i days from today, the organ donor task is seeded: %s', (dayOffset, expected) => {
+  const tasks = seedTasks({}, { dateOfDeath: addDays(TODAY, dayOffset) });
+
+  expect(getKeys(tasks).includes('share-donor-wishes')).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import { findArticle } from '@/content/articles';
-import { DUE_ON_DATE_OF_DEATH, listAllTemplates } from '@/lib/tailoring/templateRules';
+import { listAllTemplates } from '@/lib/tailoring/templateRules';
 
 import { findTaskTemplate, TASK_LIBRARY } from '.';
 
@@ -23,7 +23,15 @@ test.each([
     'says why, how and what to have ready',
     ({ why, how, haveReady }) => why && how && haveReady.length > 0,
   ],
-  ['is printable ASCII', (template) => /^[ -~]+$/.test(JSON.stringify(template))],
+  [
+    'has only printable ASCII in its guidance',
+    ({ why, how, haveReady, phoneScript }) =>
+      /^[ -~]+$/.test([why, how, ...haveReady, phoneScript].join()),
+  ],
+  [
+    'has no straight apostrophe in its title or buttons',
+    ({ title, actions }) => ![title, ...actions.map(({ label }) => label)].join().includes("'"),
+  ],
   ['has no exclamation mark', (template) => !JSON.stringify(template).includes('!')],
   [
     'has two or three sentences in any phone script',
@@ -39,7 +47,12 @@ test.each([
   ],
   [
     'is due on the date of death if it is Immediate and dated',
-    ({ phase, due }) => phase !== 'immediate' || !due || due === DUE_ON_DATE_OF_DEATH,
+    ({ phase, due }) =>
+      phase !== 'immediate' || !due || (due.anchor === 'dateOfDeath' && due.dayOffset === 0),
+  ],
+  [
+    'replaces only a template that exists',
+    ({ replaces }) => !replaces || findTaskTemplate(replaces),
   ],
 ])('every template %s', (_description, isValid) => {
   expect(TEMPLATES.filter((template) => !isValid(template)).map(({ key }) => key)).toEqual([]);

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 
 import { nowAtom, todayAtom } from '@/atoms/clock';
 import { personNamesByIdAtom } from '@/atoms/people';
+import { otherModeKeysAtom } from '@/atoms/tasks';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { getLocalDue, isOverdue } from '@/lib/checklist/due';
 import type { ColorToken } from '@/lib/design/colors';
@@ -16,11 +17,12 @@ export function useTaskChips(task: Task): TaskChip[] {
   const now = useAtomValue(nowAtom);
   const today = useAtomValue(todayAtom);
   const assigneeName = useAtomValue(personNamesByIdAtom).get(task.assigneeId);
+  const isOtherModeTask = useAtomValue(otherModeKeysAtom).has(task.templateKey);
 
   const chips: TaskChip[] = [];
   const due = task.done ? null : getLocalDue(task);
 
-  if (isOverdue(task, now, today)) {
+  if (!isOtherModeTask && isOverdue(task, now, today)) {
     chips.push({ label: 'Overdue', icon: 'alert-circle-outline', color: 'danger' });
   } else if (due) {
     const timeSuffix = due.time === null ? '' : `, ${formatTime(due.time)}`;

@@ -7,7 +7,7 @@ import * as taskEdits from '@/storage/taskEdits';
 
 type TaskWrites = {
   addTask(details: TaskDetails): void;
-  editTask(taskId: string, details: TaskDetails): void;
+  editTask(task: Task, details: TaskDetails): void;
   setTaskDone(taskId: string, done: boolean): void;
   moveTask(taskId: string, offset: -1 | 1): void;
   /** Deletes `task` and offers Undo in a toast. */
@@ -23,11 +23,15 @@ export function useTaskWrites(): TaskWrites {
       runWrite((context) => taskEdits.addTask(context, details));
       showToast(`Added to ${PHASE_TEXT[details.phase].title}`);
     },
-    editTask(taskId, details) {
-      runWrite((context) => taskEdits.editTask(context, taskId, details));
+    editTask(task, details) {
+      runWrite((context) => {
+        // Wishes opens above the task's form, and a choice there can remove the task.
+        taskEdits.restoreRemovedTask(context, task);
+        taskEdits.editTask(context, task.id, details);
+      });
     },
     setTaskDone(taskId, done) {
-      runWrite((context) => taskEdits.setTaskDone(context, taskId, done));
+      runWrite((context) => taskEdits.setTasksDone(context, [taskId], done));
     },
     moveTask(taskId, offset) {
       runWrite((context) => taskEdits.moveTask(context, taskId, offset));

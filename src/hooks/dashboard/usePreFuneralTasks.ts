@@ -1,12 +1,10 @@
 import { useAtomValue } from 'jotai';
 
-import { tasksAtom } from '@/atoms/tasks';
-import { TASK_LIBRARY } from '@/content/tasks';
+import { preFuneralTasksAtom } from '@/atoms/tasks';
 import { useToast } from '@/hooks/useToast';
 import { useWrite } from '@/hooks/useWrite';
-import { selectPreFuneralTasks } from '@/lib/tailoring/funeralHeld';
 import { formatCount } from '@/lib/text/formatCount';
-import { setTasksDone } from '@/storage/bulkTaskCompletion';
+import { setFuneralHeld } from '@/storage/funeralHeld';
 
 type PreFuneralTasks = {
   taskCount: number;
@@ -18,16 +16,14 @@ type PreFuneralTasks = {
 export function usePreFuneralTasks(): PreFuneralTasks {
   const runWrite = useWrite();
   const showToast = useToast();
-  const tasks = useAtomValue(tasksAtom);
-
-  const taskIds = selectPreFuneralTasks(TASK_LIBRARY, tasks).map((task) => task.id);
+  const taskIds = useAtomValue(preFuneralTasksAtom).map((task) => task.id);
 
   return {
     taskCount: taskIds.length,
     completeTasks() {
-      runWrite((context) => setTasksDone(context, taskIds, true));
+      runWrite((context) => setFuneralHeld(context, taskIds, true));
       showToast(`${formatCount(taskIds.length, 'step')} marked done`, () =>
-        runWrite((context) => setTasksDone(context, taskIds, false)),
+        runWrite((context) => setFuneralHeld(context, taskIds, false)),
       );
     },
   };

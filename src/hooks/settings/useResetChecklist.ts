@@ -11,7 +11,7 @@ import { resetChecklist } from '@/storage/tailoring';
 
 const TITLE = 'Reset the checklist?';
 const MESSAGE =
-  'Every suggested task comes back, not done. Your notes on them stay. Their done marks, your edits and order, who they are assigned to and the dates you set are lost.';
+  'Every suggested task comes back, not done. Your notes on them stay. Their done marks, your edits and order, who they are assigned to and the dates you set are lost. Suggested tasks that no longer apply are removed, unless they have notes.';
 const CANCEL_BUTTON = { value: 'cancel', label: 'Cancel', style: 'cancel' } as const;
 
 function getResetDialog(ownTaskCount: number): DialogRequest<'cancel' | 'keep' | 'remove'> {

@@ -56,7 +56,7 @@ export function useWishesForm(): WishesForm {
     const details = v.parse(wishesFormSchema, getValues());
     try {
       const changes = runWrite((context) => saveWishes(context, details));
-      if (changes) showToast(`Service date updated. ${describeChecklistChanges(changes)}`);
+      if (changes) showToast(`Saved. ${describeChecklistChanges(changes)}`);
       setHasUnsavedChanges(false);
       return true;
     } catch {

@@ -33,19 +33,22 @@ describe('shouldAskIfFuneralHeld', () => {
   test.each([
     [{ dateOfDeath: '2027-01-12' }, true],
     [{ dateOfDeath: '2027-01-13' }, false],
-    [{ dateOfDeath: null }, false],
+    [{ dateOfDeath: null, createdAt: '2027-01-16T12:00:00.000Z' }, false],
+    [{ dateOfDeath: null, createdAt: '2027-01-10T12:00:00.000Z' }, true],
     [{ dateOfDeath: '2027-01-01', planningAhead: true }, false],
     [{ dateOfDeath: '2027-01-01', serviceDate: today }, false],
     [{ dateOfDeath: '2027-01-01', serviceDate: '2027-01-19' }, true],
+    [{ dateOfDeath: '2027-01-18', serviceDate: '2027-01-19' }, true],
+    [{ dateOfDeath: null, serviceDate: '2027-01-19' }, true],
   ])('for a plan with %j returns %s', (fields, expected) => {
-    expect(shouldAskIfFuneralHeld(LIBRARY, createPlan(fields), [musicTask], today)).toBe(expected);
+    expect(shouldAskIfFuneralHeld(createPlan(fields), {}, today)).toBe(expected);
   });
 
-  test('returns false when no task would be marked done', () => {
-    const plan = createPlan({ dateOfDeath: '2027-01-01' });
-
-    expect(shouldAskIfFuneralHeld(LIBRARY, plan, [{ ...musicTask, done: true }], today)).toBe(
-      false,
-    );
+  test.each([
+    ['2027-01-18', { expeditedFuneral: 'yes' }, false],
+    ['2027-01-17', { expeditedFuneral: 'yes' }, true],
+    ['2027-01-01', { funeralHeld: 'yes' }, false],
+  ])('for a death on %s and the answers %j returns %s', (dateOfDeath, answers, expected) => {
+    expect(shouldAskIfFuneralHeld(createPlan({ dateOfDeath }), answers, today)).toBe(expected);
   });
 });

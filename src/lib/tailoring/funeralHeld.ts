@@ -1,12 +1,18 @@
-import { countDaysBetween } from '@/lib/dates/calendarDates';
+import { countDaysBetween, toCalendarDate } from '@/lib/dates/calendarDates';
 import type { CalendarDate } from '@/lib/types/common';
 import type { Plan } from '@/lib/types/plan';
+import type { TailoringAnswers } from '@/lib/types/tailoring';
 import type { Task } from '@/lib/types/task';
-import type { TaskLibrary } from '@/lib/types/taskTemplate';
+import type { TaskLibrary, TaskTemplate } from '@/lib/types/taskTemplate';
 
 import { listAllTemplates } from './templateRules';
 
 const PROMPT_DELAY_DAYS = 7;
+const EXPEDITED_PROMPT_DELAY_DAYS = 2;
+
+export function isPreFuneralTemplate(template: TaskTemplate): boolean {
+  return template.phase !== 'admin' && !template.staysOpenAfterFuneral;
+}
 
 /**
  * Returns the open tasks that "the funeral has taken place" marks done. The user's own tasks, and
@@ -15,7 +21,7 @@ const PROMPT_DELAY_DAYS = 7;
 export function selectPreFuneralTasks(library: TaskLibrary, tasks: Task[]): Task[] {
   const preFuneralKeys = new Set<string | null>(
     listAllTemplates(library)
-      .filter((template) => template.phase !== 'admin' && !template.staysOpenAfterFuneral)
+      .filter(isPreFuneralTemplate)
       .map((template) => template.key),
   );
   return tasks.filter(
@@ -23,17 +29,19 @@ export function selectPreFuneralTasks(library: TaskLibrary, tasks: Task[]): Task
   );
 }
 
-/** Returns true if the death was over a week ago, no service is ahead and a step before it is open. */
+/**
+ * Returns true if the funeral is probably over and the user has not said so. Without a
+ * `serviceDate`, it counts days from `dateOfDeath`, or else from the plan's creation.
+ */
 export function shouldAskIfFuneralHeld(
-  library: TaskLibrary,
   plan: Plan,
-  tasks: Task[],
+  answers: TailoringAnswers,
   today: CalendarDate,
 ): boolean {
-  if (plan.planningAhead || plan.dateOfDeath === null) return false;
-  if (plan.serviceDate !== null && plan.serviceDate >= today) return false;
-  return (
-    countDaysBetween(plan.dateOfDeath, today) > PROMPT_DELAY_DAYS &&
-    selectPreFuneralTasks(library, tasks).length > 0
-  );
+  if (plan.planningAhead || answers.funeralHeld === 'yes') return false;
+  if (plan.serviceDate !== null) return plan.serviceDate < today;
+
+  const delayDays =
+    answers.expeditedFuneral === 'yes' ? EXPEDITED_PROMPT_DELAY_DAYS : PROMPT_DELAY_DAYS;
+  return countDaysBetween(plan.dateOfDeath ?? toCalendarDate(plan.createdAt), today) > delayDays;
 }

@@ -1,12 +1,15 @@
-import { toCalendarDate } from '@/lib/dates/calendarDates';
+import { createBlankTask } from '@/lib/checklist/createBlankTask';
+import { countDaysBetween, toCalendarDate } from '@/lib/dates/calendarDates';
 import type { CalendarDate, Instant } from '@/lib/types/common';
 import type { Plan } from '@/lib/types/plan';
 import type { TailoringAnswers } from '@/lib/types/tailoring';
 import { PHASES, type Task } from '@/lib/types/task';
 import type { TaskLibrary, TaskTemplate } from '@/lib/types/taskTemplate';
 
-import { mergeByTemplateOrder, moveTasksToStart, renumberTasks } from './taskOrder';
+import { isPreFuneralTemplate } from './funeralHeld';
+import { mergeByTemplateOrder, moveTasksToEnd, renumberTasks } from './taskOrder';
 import {
+  getOtherModeKeys,
   getTemplateDueDate,
   getTemplatePhase,
   listAllTemplates,
@@ -38,7 +41,10 @@ function indexTemplates(templates: TaskTemplate[]): Map<string | null, TaskTempl
   return new Map(templates.map((template) => [template.key, template]));
 }
 
-/** Never assigns a date in the past, but keeps a correct date that has passed since it was set. */
+/**
+ * Never assigns a date in the past: it becomes today for a service that is still ahead, and null
+ * otherwise. Keeps a correct date that has passed since it was set.
+ */
 function resolveDueDate(
   task: Task,
   template: TaskTemplate,
@@ -48,7 +54,13 @@ function resolveDueDate(
 
   const dueDate = getTemplateDueDate(template, input.plan, input.answers);
   if (dueDate === null || dueDate === task.dueDate) return dueDate;
-  return dueDate < toCalendarDate(input.now) ? null : dueDate;
+
+  const today = toCalendarDate(input.now);
+  if (dueDate >= today) return dueDate;
+
+  const { serviceDate } = input.plan;
+  const isServiceAhead = serviceDate !== null && serviceDate >= today;
+  return template.due?.anchor === 'serviceDate' && isServiceAhead ? today : null;
 }
 
 /** Updates the fields of `task` that the user has not set. */
@@ -63,41 +75,37 @@ function applyTemplate(task: Task, template: TaskTemplate, input: TailoringInput
 
 /** Returns a new, open task. The caller assigns its `position`. */
 function createTemplateTask(template: TaskTemplate, input: TailoringInput): Task {
-  const task: Task = {
+  const task = createBlankTask({
     id: input.generateId(),
     planId: input.plan.id,
     templateKey: template.key,
     title: template.title,
-    notes: null,
     phase: template.phase,
     position: 0,
-    dueDate: null,
-    dueAt: null,
-    isDueSetByUser: false,
-    isEdited: false,
-    assigneeId: null,
-    done: false,
-    doneAt: null,
     updatedAt: input.now,
-  };
+  });
   return applyTemplate(task, template, input);
 }
 
-/**
- * Returns true if `plan.planningAhead` changed since the tasks were last tailored: tasks of the
- * other mode exist, and a template that no answer controls is among `missingTemplates`.
- */
-function isModeSwitch(
-  { library, plan, tasks }: TailoringInput,
-  missingTemplates: TaskTemplate[],
-): boolean {
-  const otherModeTemplates = indexTemplates(
-    plan.planningAhead ? library.afterDeath : library.planningAhead,
+/** Returns the keys of done and deleted tasks, and the keys that `replaces` pairs with them. */
+function getClosedKeys({
+  library,
+  tasks,
+  deletedTemplateKeys,
+}: TailoringInput): Set<string | null> {
+  const doneKeys = tasks.filter((task) => task.done).map((task) => task.templateKey);
+  const closedKeys = new Set([...deletedTemplateKeys, ...doneKeys]);
+  const pairedKeys = listAllTemplates(library).flatMap(({ key, replaces }) =>
+    replaces && (closedKeys.has(key) || closedKeys.has(replaces)) ? [key, replaces] : [],
   );
-  return (
-    tasks.some((task) => otherModeTemplates.has(task.templateKey)) &&
-    missingTemplates.some((template) => !template.when && !template.unless)
-  );
+  return new Set([...closedKeys, ...pairedKeys]);
+}
+
+/** Returns true if it is too late to add a task for `template`. */
+function isExpired(template: TaskTemplate, { plan, answers, now }: TailoringInput): boolean {
+  if (answers.funeralHeld === 'yes' && isPreFuneralTemplate(template)) return true;
+  if (template.maxDaysAfterDeath === undefined || plan.dateOfDeath === null) return false;
+  return countDaysBetween(plan.dateOfDeath, toCalendarDate(now)) > template.maxDaysAfterDeath;
 }
 
 /** Returns the existing tasks that stay, updated. A task with no known template stays as it is. */
@@ -119,18 +127,17 @@ export function tailorTasks(input: TailoringInput): Task[] {
   const retainedTasks = retainTasks(input, templates);
 
   const existingKeys = new Set(retainedTasks.map((task) => task.templateKey));
-  const missingTemplates = templates.filter(
-    ({ key }) => !existingKeys.has(key) && !input.deletedTemplateKeys.has(key),
-  );
-  const addedTasks = missingTemplates.map((template) => createTemplateTask(template, input));
+  const closedKeys = getClosedKeys(input);
+  const addedTasks = templates
+    .filter(({ key }) => !existingKeys.has(key) && !closedKeys.has(key))
+    .filter((template) => !isExpired(template, input))
+    .map((template) => createTemplateTask(template, input));
 
   const tasksByKey = new Map(
     [...retainedTasks, ...addedTasks].map((task) => [task.templateKey, task]),
   );
   const templateTasks = templates.flatMap(({ key }) => tasksByKey.get(key) ?? []);
-  const leadingTaskIds = new Set(
-    isModeSwitch(input, missingTemplates) ? templateTasks.map((task) => task.id) : [],
-  );
+  const otherModeKeys = getOtherModeKeys(input.library, input.plan.planningAhead);
   const previousPhases = new Map(input.tasks.map((task) => [task.id, task.phase]));
 
   return PHASES.flatMap((phase) => {
@@ -141,7 +148,7 @@ export function tailorTasks(input: TailoringInput): Task[] {
       existingTasks,
       templateTasks.filter((task) => task.phase === phase),
     );
-    const orderedTasks = moveTasksToStart(mergedTasks, leadingTaskIds);
+    const orderedTasks = moveTasksToEnd(mergedTasks, otherModeKeys);
     const isOrderUnchanged = orderedTasks.every((task, index) => task === existingTasks[index]);
     return isOrderUnchanged ? orderedTasks : renumberTasks(orderedTasks);
   });

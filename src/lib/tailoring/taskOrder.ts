@@ -17,11 +17,11 @@ export function mergeByTemplateOrder(existingTasks: Task[], templateOrderedTasks
   return [leadingGroup, ...groupsByTaskId.values()].flat();
 }
 
-/** Returns `tasks` with those whose id is in `taskIds` first. Both groups keep their order. */
-export function moveTasksToStart(tasks: Task[], taskIds: Set<string>): Task[] {
+/** Returns `tasks` with those of `templateKeys` last. Both groups keep their order. */
+export function moveTasksToEnd(tasks: Task[], templateKeys: Set<string | null>): Task[] {
   return [
-    ...tasks.filter((task) => taskIds.has(task.id)),
-    ...tasks.filter((task) => !taskIds.has(task.id)),
+    ...tasks.filter((task) => !templateKeys.has(task.templateKey)),
+    ...tasks.filter((task) => templateKeys.has(task.templateKey)),
   ];
 }
 

@@ -3,13 +3,7 @@ import type { CalendarDate } from '@/lib/types/common';
 import type { Plan } from '@/lib/types/plan';
 import type { QuestionKey, TailoringAnswers } from '@/lib/types/tailoring';
 import type { Phase } from '@/lib/types/task';
-import type { DueRule, TaskCondition, TaskLibrary, TaskTemplate } from '@/lib/types/taskTemplate';
-
-/**
- * The only due rule of the Immediate phase. The next step prefers dated tasks within a phase, so a
- * later date would outrank the first call once that call's own date had passed.
- */
-export const DUE_ON_DATE_OF_DEATH: DueRule = { anchor: 'dateOfDeath', dayOffset: 0 };
+import type { TaskCondition, TaskLibrary, TaskTemplate } from '@/lib/types/taskTemplate';
 
 /** Returns, for each question that `condition` names, whether its answer matches. */
 function matchQuestions(condition: TaskCondition, answers: TailoringAnswers): boolean[] {
@@ -27,12 +21,14 @@ function isApplicable(
   );
 }
 
-function isExpedited({ immediateWhen }: TaskTemplate, answers: TailoringAnswers): boolean {
-  return immediateWhen !== undefined && matchQuestions(immediateWhen, answers).every(Boolean);
-}
-
 export function listAllTemplates(library: TaskLibrary): TaskTemplate[] {
   return [...library.afterDeath, ...library.planningAhead];
+}
+
+/** Returns the template keys of the mode that the plan is not in. */
+export function getOtherModeKeys(library: TaskLibrary, planningAhead: boolean): Set<string | null> {
+  const templates = planningAhead ? library.afterDeath : library.planningAhead;
+  return new Set(templates.map((template) => template.key));
 }
 
 /** Returns the templates that apply to `plan` and `answers`, in checklist order. */
@@ -45,19 +41,25 @@ export function selectTemplates(
   return templates.filter((template) => isApplicable(template, answers));
 }
 
-export function getTemplatePhase(template: TaskTemplate, answers: TailoringAnswers): Phase {
-  return isExpedited(template, answers) ? 'immediate' : template.phase;
+export function getTemplatePhase(
+  { phase, immediateWhen }: TaskTemplate,
+  answers: TailoringAnswers,
+): Phase {
+  return immediateWhen && matchQuestions(immediateWhen, answers).every(Boolean)
+    ? 'immediate'
+    : phase;
 }
 
 /** Returns the date that the template's due rule gives, which may be in the past. */
 export function getTemplateDueDate(
-  template: TaskTemplate,
+  { due }: TaskTemplate,
   plan: Plan,
   answers: TailoringAnswers,
 ): CalendarDate | null {
-  const rule = isExpedited(template, answers) ? DUE_ON_DATE_OF_DEATH : template.due;
-  if (!rule || plan.planningAhead) return null;
+  if (!due || plan.planningAhead) return null;
+  // Such a date would be overdue within a day, and would then outrank the permit and the grave.
+  if (due.anchor === 'serviceDate' && answers.expeditedFuneral === 'yes') return null;
 
-  const anchorDate = plan[rule.anchor];
-  return anchorDate === null ? null : addDays(anchorDate, rule.dayOffset);
+  const anchorDate = plan[due.anchor];
+  return anchorDate === null ? null : addDays(anchorDate, due.dayOffset);
 }

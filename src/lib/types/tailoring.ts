@@ -13,11 +13,14 @@ export const FAITHS = [
   'other',
 ] as const;
 
+/** The values that the `disposition` answer and the `disposition` wish share. */
+export const DISPOSITIONS = ['burial', 'cremation', 'donation'] as const;
+
 const yesOrNoSchema = v.picklist(['yes', 'no']);
 
 export const tailoringAnswersSchema = v.partial(
   v.object({
-    disposition: v.picklist(['burial', 'cremation', 'donation', 'undecided']),
+    disposition: v.picklist([...DISPOSITIONS, 'undecided']),
     circumstance: v.picklist(['expected', 'sudden', 'away']),
     veteran: yesOrNoSchema,
     tradition: v.picklist([...FAITHS, 'none']),
@@ -25,8 +28,10 @@ export const tailoringAnswersSchema = v.partial(
     spouse: yesOrNoSchema,
     dependents: yesOrNoSchema,
     home: v.picklist(['owned', 'rented', 'care_facility', 'with_others']),
-    job: v.picklist(['employed', 'self_employed', 'retired', 'none']),
+    job: v.picklist(['employed', 'self_employed', 'retired', 'none', 'child']),
     will: v.picklist(['yes', 'no', 'unknown']),
+    /** Answered on the Dashboard, not with the other questions. */
+    funeralHeld: v.literal('yes'),
   }),
 );
 

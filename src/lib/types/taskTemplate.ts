@@ -40,7 +40,11 @@ export type TaskTemplate = {
   when?: TaskCondition;
   /** The template does not apply if any named question matches. */
   unless?: TaskCondition;
-  /** If every named question matches, the task is Immediate and due on the date of death. */
+  /** The key of a general template for the same job. Neither is added once the other is done or deleted. */
+  replaces?: string;
+  /** The task is not added when more days than this have passed since the date of death. */
+  maxDaysAfterDeath?: number;
+  /** If every named question matches, the task is Immediate. */
   immediateWhen?: TaskCondition;
   due?: DueRule;
   /** True for a task before the `admin` phase that is still needed after the funeral. */

@@ -117,7 +117,7 @@ describe('closing with edits', () => {
 
 describe('after Wishes moves the due date of the open task', () => {
   async function moveServiceDate() {
-    const task = createTask({ title: 'A', templateKey: 'choose-readings-and-music' });
+    const task = createTask({ title: 'A', templateKey: 'write-obituary' });
     const context = await openForm('A', [task]);
     await fillField('Notes', 'Psalm 23');
     await press('Open wishes');
@@ -133,7 +133,7 @@ describe('after Wishes moves the due date of the open task', () => {
 
     expect(getTask(context.database, taskId)).toMatchObject({
       notes: 'Psalm 23',
-      dueDate: '2027-01-18',
+      dueDate: '2027-01-17',
       isDueSetByUser: false,
     });
   });
@@ -177,4 +177,17 @@ test('"Mark done" completes a task that the user added', async () => {
   await press('Mark done');
 
   expect(readRows(context, 'tasks')).toMatchObject([{ done: true }]);
+});
+
+test('a task that a choice in Wishes removed under its form can still be saved', async () => {
+  const task = createTask({ title: 'A', templateKey: 'decide-disposition' });
+  const context = await openForm('A', [task]);
+  await fillField('Notes', 'Agreed with Sam');
+  await press('Open wishes');
+  await press(/^Cremation/, 'radio');
+  await press('Back');
+
+  await press('Save');
+
+  expect(getTask(context.database, task.id).notes).toBe('Agreed with Sam');
 });

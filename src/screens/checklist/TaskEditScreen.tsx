@@ -40,7 +40,7 @@ export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { handleSave, saveAndNavigate, closeForm } = useFormModal(form, (details) =>
-    task ? editTask(task.id, details) : addTask(details),
+    task ? editTask(task, details) : addTask(details),
   );
 
   const template = findTaskTemplate(task?.templateKey ?? null);

@@ -31,9 +31,7 @@ test('clearing the date of death clears the suggested due dates and says so', as
   await press('Save');
 
   expect(readTemplateTasks(context)['make-first-call'].dueDate).toBeNull();
-  expect(context.platform.dialogs.getOpenDialog().message).toMatch(
-    /^\d+ due dates were changed\.$/,
-  );
+  expect(context.platform.dialogs.getOpenDialog().message).toBe('1 due date was changed.');
 });
 
 test('rejects a service date before the death', async () => {

@@ -19,7 +19,7 @@ import { createTailoringFormSchema, getTailoringFormValues } from '@/lib/tailori
 export function TailoringQuestionsScreen(): ReactNode {
   const { editTailoring } = usePlanEdits();
   const { planningAhead, dateOfDeath, serviceDate } = useAtomValue(planAtom);
-  const answers = useAtomValue(tailoringAnswersAtom) ?? {};
+  const answers = useAtomValue(tailoringAnswersAtom);
   const form = useForm({
     defaultValues: getTailoringFormValues({ answers, serviceDate }),
     resolver: createFormResolver(createTailoringFormSchema(dateOfDeath)),
@@ -46,7 +46,7 @@ export function TailoringQuestionsScreen(): ReactNode {
         ))}
       </RowGroup>
       {!planningAhead && (
-        <RowGroup footer="If you know it, the steps that lead up to the service get due dates.">
+        <RowGroup footer="If you know it, the checklist can show when to announce the service.">
           <DateTimeField
             control={form.control}
             name="serviceDate"

@@ -56,7 +56,7 @@ test('moves the due dates that count from the service date, and says so', async 
 
   const storedTask = readRows(context, 'tasks').find(({ id }) => id === task.id);
   expect(storedTask.dueDate).toBe(addDays('2027-01-30', template.due.dayOffset));
-  expect(screen.getByText(/Service date updated.*1 due date was changed/)).toBeVisible();
+  expect(screen.getByText(/Saved.*1 due date was changed/)).toBeVisible();
 });
 
 test('refuses a service date before the death, but saves the other fields', async () => {

@@ -10,6 +10,7 @@ import {
 
 import { writeToPlan } from '@/services/writeToPlan';
 
+import { editPlanDetails } from '../planEdits';
 import { saveTailoringAnswers, syncTemplateTasks } from '../tailoring';
 import { needsBackupReminder } from './needsBackupReminder';
 
@@ -26,9 +27,15 @@ function createDismissal(dismissedAt, promptKey = 'backup') {
   return { planId: PLAN_ID, promptKey, dismissedAt };
 }
 
+function createWish(value) {
+  return { planId: PLAN_ID, fieldKey: 'music', value, updatedAt: AFTER_WORK };
+}
+
 test.each([
   ['an empty plan', false, {}],
   ['one document', true, { documents }],
+  ['one short wish', false, { wishes: [createWish('Moon River')] }],
+  ['one long wish', true, { wishes: [createWish('Moon River\n'.repeat(20))] }],
   ['four other records', false, fourRecords],
   ['five other records', true, { ...fourRecords, vendors: [createVendor()] }],
   [
@@ -76,4 +83,28 @@ test('a seeded and tailored checklist is not work', async () => {
     syncTemplateTasks(writeContext);
   });
   expect(needsBackupReminder(context.database, PLAN_ID)).toBe(false);
+});
+
+test('notes added to tasks that were done before the backup are work', async () => {
+  const { database } = await createTestContext({
+    plans: [createPlan({ lastBackupAt: AFTER_WORK })],
+    tasks: [1, 2, 3, 4, 5].map((hour) =>
+      createTask({
+        done: true,
+        doneAt: BEFORE_WORK,
+        notes: 'Claim 48213',
+        updatedAt: `2027-01-07T0${hour}:00:00.000Z`,
+      }),
+    ),
+  });
+  expect(needsBackupReminder(database, PLAN_ID)).toBe(true);
+});
+
+test('recording a death does not dismiss the reminder', async () => {
+  const plan = createPlan({ planningAhead: true });
+  const context = await createTestContext({ plans: [plan], documents });
+  writeToPlan(context, PLAN_ID, (writeContext) =>
+    editPlanDetails(writeContext, { ...plan, planningAhead: false }),
+  );
+  expect(needsBackupReminder(context.database, PLAN_ID)).toBe(true);
 });

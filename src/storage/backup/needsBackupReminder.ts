@@ -1,4 +1,15 @@
-import { and, count, countDistinct, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  countDistinct,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Instant } from '@/lib/types/common';
@@ -18,6 +29,7 @@ import {
 } from '../schema';
 
 const SUBSTANTIAL_CHANGE_COUNT = 5;
+const SUBSTANTIAL_WISH_LENGTH = 200;
 
 const hasUserContent = or(
   isNull(tasks.templateKey),
@@ -26,6 +38,9 @@ const hasUserContent = or(
   eq(tasks.isEdited, true),
   eq(tasks.isDueSetByUser, true),
 );
+
+/** Excludes a task whose last change was its done mark, which is counted separately. */
+const isOpenOrEditedSinceDone = or(eq(tasks.done, false), gt(tasks.updatedAt, tasks.doneAt));
 
 /** Returns the later of the last backup and the last dismissal. `''` sorts before any instant. */
 function getCutoff(database: Database, planId: string): Instant {
@@ -40,8 +55,8 @@ function getCutoff(database: Database, planId: string): Instant {
 }
 
 /**
- * Returns true when a document, or `SUBSTANTIAL_CHANGE_COUNT` other records, changed after both the
- * last backup and the last dismissal of the reminder.
+ * Returns true when a document, wishes of `SUBSTANTIAL_WISH_LENGTH` characters in all, or
+ * `SUBSTANTIAL_CHANGE_COUNT` records changed after both the last backup and the last dismissal.
  */
 export function needsBackupReminder(database: Database, planId: string): boolean {
   const cutoff = getCutoff(database, planId);
@@ -61,10 +76,17 @@ export function needsBackupReminder(database: Database, planId: string): boolean
 
   if (countChanges(documents, gt(documents.updatedAt, cutoff)) > 0) return true;
 
+  const wishLength = countChanges(
+    wishes,
+    gt(wishes.updatedAt, cutoff),
+    sql<number>`total(length(${wishes.value}))`,
+  );
+  if (wishLength >= SUBSTANTIAL_WISH_LENGTH) return true;
+
   // Tailoring rewrites many tasks at one instant, so edits are counted by distinct `updatedAt`.
   const taskEditCount = countChanges(
     tasks,
-    and(gt(tasks.updatedAt, cutoff), eq(tasks.done, false), hasUserContent),
+    and(gt(tasks.updatedAt, cutoff), isOpenOrEditedSinceDone, hasUserContent),
     countDistinct(tasks.updatedAt),
   );
   const changeCount =

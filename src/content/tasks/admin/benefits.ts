@@ -27,7 +27,7 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
     ],
     phoneScript:
       '[Name] died on [date], and I am their [relationship]. Can anyone in our family get survivor benefits or the one-time death payment?',
-    unless: { spouse: ['yes', 'no'] },
+    unless: { spouse: ['yes'], dependents: ['yes'], job: ['child'] },
     actions: [
       { type: 'call', label: 'Call Social Security', phone: '800-772-1213' },
       { type: 'article', label: 'Read about Social Security', articleId: 'social-security' },
@@ -73,7 +73,7 @@ export const BENEFIT_TASKS: TaskTemplate[] = [
   },
   {
     key: 'keep-spouse-health-coverage',
-    title: "Check their spouse's health insurance",
+    title: 'Check their spouse’s health insurance',
     phase: 'admin',
     why: 'If a spouse was on their plan, that coverage may end, and the time to replace it is short.',
     how: "Ask the plan for the last covered day. There are 60 days from then to join a plan through the Health Insurance Marketplace. Many work plans can be kept for a time under a law called COBRA, with at least 60 days to choose. The spouse's own employer may allow less time, so ask there first.",

@@ -2,66 +2,6 @@ import type { TaskTemplate } from '@/lib/types/taskTemplate';
 
 export const ESTATE_TASKS: TaskTemplate[] = [
   {
-    key: 'find-will',
-    title: 'Find the will, if there is one',
-    phase: 'admin',
-    why: 'A will says who receives what, and names an executor, the person who settles their affairs.',
-    how: 'Look for the signed original at home or with their lawyer. Then ask the county court when it must be handed in, since some states allow very little time.',
-    haveReady: ["Their lawyer's name, if they had one"],
-    unless: { will: ['yes', 'no', 'unknown'] },
-    actions: [
-      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
-    ],
-  },
-  {
-    key: 'search-for-will',
-    title: 'Search for a will',
-    phase: 'admin',
-    why: 'Who settles their affairs, and who inherits, depends on whether there is one.',
-    how: 'Look in their files and any safe. Ask their lawyer, their bank and the county court. If you find one, ask the court right away when it must be handed in. If not, state law decides who inherits.',
-    haveReady: ['The names of their lawyer, accountant and bank'],
-    when: { will: ['unknown'] },
-    actions: [
-      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
-    ],
-  },
-  {
-    key: 'contact-executor',
-    title: 'Contact the executor named in the will',
-    phase: 'admin',
-    why: 'The executor is the person chosen to gather what they owned, pay what they owed and pass on the rest.',
-    how: 'Tell them where the original is, and share the funeral costs with them. If it is you, start keeping a record of every payment. A power of attorney ends at death and can no longer be used.',
-    haveReady: ['A copy of the will'],
-    when: { will: ['yes'] },
-    actions: [{ type: 'section', label: 'Open documents', section: 'Documents' }],
-  },
-  {
-    key: 'file-will',
-    title: 'Take the original will to the court',
-    phase: 'admin',
-    why: 'Whoever holds the original may have to hand it in soon. The deadline varies by state, and in some it is a matter of days.',
-    how: 'Call the court that handles wills in the county where they lived. Make copies first, without removing staples or writing on the original.',
-    haveReady: ['The signed original', 'A certified death certificate'],
-    phoneScript:
-      'I have the original will of [name], who lived in this county and died on [date]. When and how do I file it? Is there a fee?',
-    when: { will: ['yes'] },
-    actions: [
-      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
-    ],
-  },
-  {
-    key: 'choose-administrator',
-    title: 'Agree on who will settle their affairs',
-    phase: 'admin',
-    why: 'With no will, state law decides who inherits. A court can appoint someone, called an administrator, to handle what they left.',
-    how: 'Talk with the closest relatives about who should ask to be appointed. The county court or a legal aid office can explain the forms. A power of attorney ends at death and can no longer be used.',
-    haveReady: ['The names and addresses of the closest relatives'],
-    when: { will: ['no'] },
-    actions: [
-      { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
-    ],
-  },
-  {
     key: 'ask-about-probate',
     title: 'Find out whether probate is needed',
     phase: 'admin',
@@ -70,6 +10,7 @@ export const ESTATE_TASKS: TaskTemplate[] = [
     haveReady: ['A list of what they owned and owed', 'The will, if there is one'],
     phoneScript:
       '[Name] lived in this county and left about [amount] in their own name. Is there a small estate process we could use? Where can I get the forms?',
+    unless: { job: ['child'] },
     actions: [
       { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
     ],
@@ -83,6 +24,7 @@ export const ESTATE_TASKS: TaskTemplate[] = [
     haveReady: ['Recent statements', 'A certified death certificate', 'Your photo ID'],
     phoneScript:
       'Your customer [name] died on [date], and I am their [relationship]. What do you need from me? What will happen to automatic payments?',
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about whom to notify', articleId: 'whom-to-notify' }],
   },
   {
@@ -104,6 +46,7 @@ export const ESTATE_TASKS: TaskTemplate[] = [
     haveReady: ['Recent bills and loan statements'],
     phoneScript:
       '[Name] has died. Please send the details of this debt in writing. I am not agreeing to pay it myself.',
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about debts', articleId: 'debts' }],
   },
   {
@@ -138,6 +81,7 @@ export const ESTATE_TASKS: TaskTemplate[] = [
     why: 'A last income tax return covers their income up to the day they died. If one is needed, it is filed at the usual tax time.',
     how: 'The spouse or the person settling their affairs files it. Money earned on what they left may need its own return, IRS Form 1041. A tax preparer or irs.gov can tell you what applies.',
     haveReady: ['Their last tax return', 'Tax forms that arrive in the mail'],
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about taxes', articleId: 'taxes' }],
   },
 ];

@@ -13,7 +13,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
   },
   {
     key: 'request-examiner-report',
-    title: "Ask for the examiner's report, if you want it",
+    title: 'Ask for the examiner’s report, if you want it',
     phase: 'admin',
     why: 'While tests are under way, the death certificate may give the cause as pending. An insurer may ask for the final version.',
     how: "Ask the medical examiner or coroner when to expect it. It can be hard to read, so you might go through it with a doctor, or not read it at all. If a crime caused the death, the state's victim compensation program may help with costs. It has deadlines, so ask soon.",
@@ -50,6 +50,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     phoneScript:
       '[Name], who owned the home at [address], died on [date]. The home is [empty or lived in]. What do we need to do to keep the account in good standing?',
     when: { home: ['owned'] },
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about debts', articleId: 'debts' }],
   },
   {
@@ -60,6 +61,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     how: 'Get a copy from the county records office, and ask a lawyer what it means in your state. If you can, let a decision to sell or move wait a while.',
     haveReady: ['The deed or a property tax bill'],
     when: { home: ['owned'] },
+    unless: { job: ['child'] },
     actions: [
       { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
     ],
@@ -74,11 +76,12 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     phoneScript:
       'Your tenant [name] at [address] died on [date]. What happens to the lease and the deposit? Please send me your answer in writing.',
     when: { home: ['rented'] },
+    unless: { job: ['child'] },
     actions: [],
   },
   {
     key: 'review-facility-bill',
-    title: "Check the care home's final bill",
+    title: 'Check the care home’s final bill',
     phase: 'admin',
     why: 'A deposit, prepaid days or personal spending money may be owed back.',
     how: 'Ask for an itemized statement, and get advice before paying from your own money. If Medicaid paid for their care, the state may ask to be repaid from what they left. There are exceptions, so ask about them.',
@@ -103,6 +106,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     why: 'The mail is often how you learn about bills, accounts and policies.',
     how: 'If you shared their address, you may open and handle it. To forward it elsewhere, go to a post office with proof that you were appointed to settle their affairs. The Deceased Do Not Contact list cuts down advertising.',
     haveReady: ['Your photo ID', 'Any court papers that appoint you'],
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about whom to notify', articleId: 'whom-to-notify' }],
   },
   {
@@ -114,6 +118,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     haveReady: ['Recent bills', 'A photocopy of the death certificate'],
     phoneScript:
       'The account holder, [name], died on [date]. I would like to [close or transfer] the account. Can you waive any fees and confirm in writing?',
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about whom to notify', articleId: 'whom-to-notify' }],
   },
   {
@@ -123,6 +128,7 @@ export const HOUSEHOLD_TASKS: TaskTemplate[] = [
     why: 'This helps prevent fraud, and stops notices and payments in their name.',
     how: 'The motor vehicle office cancels a license and transfers a car title. Also tell the car insurer, the election office and any state program, such as Medicaid or food aid. A passport can be canceled and returned to you.',
     haveReady: ['Their license, passport and any car title', 'A certified death certificate'],
+    unless: { job: ['child'] },
     actions: [{ type: 'article', label: 'Read about whom to notify', articleId: 'whom-to-notify' }],
   },
 ];

@@ -83,6 +83,7 @@ export const REMEMBRANCE_TASKS: TaskTemplate[] = [
     how: 'A Medicare-certified hospice must offer the family support for up to a year after the death. If they were not in hospice care, ask anyway, since many welcome anyone. You can call or text 988 at any hour.',
     haveReady: ['The number of their hospice, or one nearby'],
     when: { circumstance: ['expected'] },
+    replaces: 'find-grief-support',
     actions: [
       { type: 'article', label: 'Read about finding support', articleId: 'finding-support' },
     ],
@@ -95,9 +96,22 @@ export const REMEMBRANCE_TASKS: TaskTemplate[] = [
     how: 'A counselor, or a group of people with a similar loss, can help. See a doctor if sleep or everyday tasks stay hard. You can call or text 988 at any hour.',
     haveReady: ['The name of one person you can call'],
     when: { circumstance: ['sudden'] },
+    replaces: 'find-grief-support',
     actions: [
       { type: 'article', label: 'Read about finding support', articleId: 'finding-support' },
-      { type: 'article', label: 'Read this if it was a suicide', articleId: 'suicide-loss' },
+      { type: 'article', label: 'Read about losing someone to suicide', articleId: 'suicide-loss' },
+    ],
+  },
+  {
+    key: 'find-bereaved-parents',
+    title: 'Find other parents who understand',
+    phase: 'admin',
+    why: 'It can help to be with people who have also had a child die, and who need nothing explained.',
+    how: 'The Compassionate Friends has local groups for parents, grandparents, brothers and sisters. Go when you are ready, or not at all.',
+    haveReady: ['Someone to go with you, if you like'],
+    when: { job: ['child'] },
+    actions: [
+      { type: 'article', label: 'Read about finding support', articleId: 'finding-support' },
     ],
   },
 ];

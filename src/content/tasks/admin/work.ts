@@ -10,7 +10,7 @@ export const WORK_TASKS: TaskTemplate[] = [
     haveReady: ['A pay stub or pension statement', 'A certified death certificate'],
     phoneScript:
       '[Name], who worked with you, died on [date]. Is any pay, insurance or retirement money owed? What happens to the health plan?',
-    unless: { job: ['employed', 'self_employed', 'retired', 'none'] },
+    unless: { job: ['employed', 'self_employed', 'retired', 'none', 'child'] },
     actions: [
       {
         type: 'article',
@@ -59,6 +59,7 @@ export const WORK_TASKS: TaskTemplate[] = [
     phoneScript:
       '[Name], who had a plan with you, died on [date]. Is there a benefit or life insurance for a survivor? What do you need from us?',
     when: { job: ['retired'] },
+    replaces: 'contact-employer-or-pension',
     actions: [
       {
         type: 'article',

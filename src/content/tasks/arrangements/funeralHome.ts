@@ -49,6 +49,7 @@ export const FUNERAL_HOME_TASKS: TaskTemplate[] = [
     haveReady: ['Any insurance policy or prepaid contract', 'A recent bank statement'],
     phoneScript:
       'My [relationship] has died, and we cannot afford the funeral. Does the county help with burial or cremation? Do I need your approval before I sign anything?',
+    staysOpenAfterFuneral: true,
     actions: [{ type: 'article', label: 'Read about help with paying', articleId: 'help-paying' }],
   },
   {

@@ -44,10 +44,11 @@ export const PAPERWORK_TASKS: TaskTemplate[] = [
     title: 'Set the date and place of the service',
     phase: 'arrangements',
     why: 'Once these are fixed, people can make plans. A service can be at a place of worship, a funeral home, a graveside or a home. It is also fine to have none.',
-    how: 'Check the time with the place, the person leading and any cemetery before you announce it. Add the date to your checklist answers to get due dates for the steps before it.',
+    how: 'Check the time with the place, the person leading and any cemetery before you announce it. Then enter the date in Wishes, so that the checklist can follow it.',
     haveReady: ['A rough number of guests'],
     immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [
+      { type: 'section', label: 'Open wishes', section: 'Wishes' },
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],
   },
@@ -56,7 +57,7 @@ export const PAPERWORK_TASKS: TaskTemplate[] = [
     title: 'Read the itemized bill before you sign',
     phase: 'arrangements',
     why: 'The funeral home must give you a written statement with each thing you chose, its price and the total.',
-    how: 'Ask them to remove anything you did not choose. If you are told that something is required, the reason must be written there. If someone later calls demanding more money, hang up and call the number on the price list.',
+    how: 'Ask them to remove anything you did not choose. If you are told that something is required, the reason must be written there. If a caller later demands more money, end the call and phone the funeral home yourself.',
     haveReady: ['The General Price List', 'Your budget'],
     actions: [
       { type: 'section', label: 'Open expenses', section: 'Expenses' },

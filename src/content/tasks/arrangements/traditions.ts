@@ -44,7 +44,7 @@ export const TRADITION_TASKS: TaskTemplate[] = [
   },
   {
     key: 'discuss-jewish-customs',
-    title: 'Choose which Jewish customs to follow',
+    title: 'Talk with a rabbi about Jewish customs',
     phase: 'arrangements',
     why: 'Practice differs between families. Some want ritual washing (taharah), someone to stay with the person (shemirah) or days of mourning at home (shiva).',
     how: 'Tell the funeral home what you want before it begins any care. A rabbi can put you in touch with a burial society (chevra kadisha), and advise you if Shabbat or a holiday is near.',
@@ -61,9 +61,9 @@ export const TRADITION_TASKS: TaskTemplate[] = [
   },
   {
     key: 'discuss-muslim-customs',
-    title: 'Choose which Muslim customs to follow',
+    title: 'Arrange the washing, shrouding and prayer',
     phase: 'arrangements',
-    why: 'Practice differs between families. Many want washing (ghusl), shrouding (kafan) and the funeral prayer (janazah).',
+    why: 'A Muslim funeral usually includes washing (ghusl), shrouding (kafan) and the funeral prayer (janazah).',
     how: 'Tell the funeral home what you want before it begins any care. A mosque can often find people to help with the washing, and suggest a cemetery.',
     haveReady: ['The names of relatives who wish to take part'],
     when: { tradition: ['muslim'] },
@@ -101,12 +101,11 @@ export const TRADITION_TASKS: TaskTemplate[] = [
   {
     key: 'discuss-buddhist-customs',
     title: 'Choose which Buddhist customs to follow',
-    phase: 'arrangements',
+    phase: 'immediate',
     why: 'Customs differ by school and country. Some families want a quiet time before the person is moved, chanting, or services on later days.',
     how: 'Ask their teacher, their temple or an elder what would be fitting. If they should rest undisturbed for a time, tell the staff and the funeral home as soon as you can.',
     haveReady: ['The name of their temple or teacher, if any'],
     when: { tradition: ['buddhist'] },
-    immediateWhen: { expeditedFuneral: ['yes'] },
     actions: [],
   },
   {

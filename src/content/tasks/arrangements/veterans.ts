@@ -6,9 +6,10 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     title: 'Check whether they served in the military',
     phase: 'arrangements',
     why: 'Most veterans, and their spouses, can have a grave in a national cemetery at no cost. A veteran may also receive a flag and military honors.',
-    how: 'Ask family, and look for a discharge paper called the DD214. Tell the funeral director before you buy a grave or a marker.',
+    how: 'Ask family, and look for a discharge paper called the DD214. Tell the funeral director before you buy a grave or a marker. If the funeral is over, the Department of Veterans Affairs (VA) may still provide a marker or repay some costs. Ask within two years of the burial.',
     haveReady: ['Their branch and years of service, if known'],
-    unless: { veteran: ['yes', 'no'] },
+    unless: { veteran: ['yes', 'no'], job: ['child'] },
+    staysOpenAfterFuneral: true,
     actions: [{ type: 'article', label: 'Read about burial for veterans', articleId: 'va-burial' }],
   },
   {
@@ -34,13 +35,14 @@ export const VETERAN_ARRANGEMENT_TASKS: TaskTemplate[] = [
     key: 'consider-national-cemetery',
     title: 'Consider a VA national cemetery',
     phase: 'arrangements',
-    why: 'For an eligible veteran, the grave, its opening and closing, a liner, a marker and upkeep cost nothing. Ashes can rest there too.',
+    why: 'For an eligible veteran, VA covers the burial itself, from the grave and liner to the marker and its care. Ashes can rest there too.',
     how: "You or the funeral director can call the National Cemetery Scheduling Office at 800-535-1117. Arlington has its own line, 877-907-8585. The funeral home's own charges generally stay with the family.",
     haveReady: ['The DD214', 'The cemetery you prefer', 'Whether it is for a casket or ashes'],
     phoneScript:
       'I would like to arrange a burial for [name], a veteran who died on [date]. We are hoping for [cemetery]. What do you need from me?',
     when: { veteran: ['yes'] },
     immediateWhen: { expeditedFuneral: ['yes'] },
+    staysOpenAfterFuneral: true,
     actions: [
       { type: 'call', label: 'Call the VA scheduling office', phone: '800-535-1117' },
       { type: 'call', label: 'Call Arlington', phone: '877-907-8585' },

@@ -26,6 +26,7 @@ export const OFFICIANT_TASKS: TaskTemplate[] = [
     haveReady: ['The day and place you have in mind', 'A few stories'],
     when: { tradition: ['none'] },
     immediateWhen: { expeditedFuneral: ['yes'] },
+    replaces: 'choose-officiant',
     actions: [
       { type: 'article', label: 'Read about planning a service', articleId: 'planning-a-service' },
     ],

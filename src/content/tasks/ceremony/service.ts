@@ -26,6 +26,17 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     ],
   },
   {
+    key: 'share-service-details',
+    title: 'Tell people when and where to come',
+    phase: 'ceremony',
+    why: 'Friends, neighbors and coworkers may not see a notice in time.',
+    how: 'Write one message, and ask a few people to pass it on. Say whether you would like flowers or donations. Send any video link yourself, since scammers post false ones that ask for a card number.',
+    haveReady: ['The date, time and address'],
+    due: { anchor: 'serviceDate', dayOffset: -3 },
+    immediateWhen: { expeditedFuneral: ['yes'] },
+    actions: [{ type: 'article', label: 'Read about scams', articleId: 'scams' }],
+  },
+  {
     key: 'write-obituary',
     title: 'Write the obituary',
     phase: 'ceremony',
@@ -39,17 +50,8 @@ export const SERVICE_TASKS: TaskTemplate[] = [
         label: 'Read about writing an obituary',
         articleId: 'writing-an-obituary',
       },
+      { type: 'section', label: 'Open wishes', section: 'Wishes' },
     ],
-  },
-  {
-    key: 'share-service-details',
-    title: 'Tell people when and where to come',
-    phase: 'ceremony',
-    why: 'Friends, neighbors and coworkers may not see a notice in time.',
-    how: 'Write one message, and ask a few people to pass it on. Say whether you would like flowers or donations. Send any video link yourself, since scammers post false ones that ask for a card number.',
-    haveReady: ['The date, time and address'],
-    due: { anchor: 'serviceDate', dayOffset: -3 },
-    actions: [{ type: 'article', label: 'Read about scams', articleId: 'scams' }],
   },
   {
     key: 'choose-readings-and-music',
@@ -58,7 +60,6 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     why: 'Words and songs that they loved can say what is hard to say.',
     how: 'Pick a few, and check them with the person leading. Write out the order of the service. If you want a printed program, one folded page is enough.',
     haveReady: ['Favorite songs, poems or prayers', 'The names of readers'],
-    due: { anchor: 'serviceDate', dayOffset: -2 },
     actions: [{ type: 'section', label: 'Open wishes', section: 'Wishes' }],
   },
   {
@@ -90,7 +91,6 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     how: 'Ask the funeral director how many are needed, and whether staff can help. Anyone who cannot lift can walk alongside.',
     haveReady: ['Names and phone numbers', 'The time they should arrive'],
     when: { disposition: ['burial'] },
-    due: { anchor: 'serviceDate', dayOffset: -2 },
     actions: [],
   },
   {
@@ -109,7 +109,6 @@ export const SERVICE_TASKS: TaskTemplate[] = [
     why: 'With rides and food settled, you can give the day your attention.',
     how: 'Let friends bring food and drive. Ask someone to stay at the house during the service. If children choose to come, pair each with an adult who can step out with them.',
     haveReady: ['A rough number of guests', 'Who needs a ride or a seat'],
-    due: { anchor: 'serviceDate', dayOffset: -1 },
     actions: [{ type: 'section', label: 'Print or share the plan', section: 'PlanPrint' }],
   },
   {

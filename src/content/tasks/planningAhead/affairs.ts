@@ -21,6 +21,7 @@ export const AFFAIRS_PLANNING_TASKS: TaskTemplate[] = [
     how: 'Read it through, and ask a lawyer to make any change instead of writing on it. Make sure that the person named to carry it out can reach the original.',
     haveReady: ['Your will'],
     when: { will: ['yes'] },
+    replaces: 'ahead-make-or-update-will',
     actions: [{ type: 'section', label: 'Open documents', section: 'Documents' }],
   },
   {
@@ -31,6 +32,7 @@ export const AFFAIRS_PLANNING_TASKS: TaskTemplate[] = [
     how: 'Decide who should receive what, and who should carry it out. A lawyer or legal aid office can help you meet the signing rules of your state.',
     haveReady: ['A list of what you own'],
     when: { will: ['no'] },
+    replaces: 'ahead-make-or-update-will',
     actions: [
       { type: 'article', label: 'Read about wills and probate', articleId: 'wills-and-probate' },
     ],
@@ -118,7 +120,7 @@ export const AFFAIRS_PLANNING_TASKS: TaskTemplate[] = [
     title: 'Tell your family about this plan',
     phase: 'admin',
     why: 'A plan helps only if people know that it exists, and they may not be able to unlock your phone.',
-    how: 'Give a printed copy to the person who will decide. You might begin with "I have written down my wishes, so that you will never have to guess."',
+    how: 'Give a printed copy to the person who will decide. You might begin with "I have written down my wishes, so that you will never have to guess." Show them "A death has occurred" in Settings, which adds the steps they will need.',
     haveReady: ['A printed copy of the plan'],
     actions: [{ type: 'section', label: 'Print or share the plan', section: 'PlanPrint' }],
   },

@@ -28,7 +28,7 @@ export const ARRANGEMENT_PLANNING_TASKS: TaskTemplate[] = [
     title: 'Choose burial, cremation or donation',
     phase: 'arrangements',
     why: 'This is the choice that families most want to get right.',
-    how: 'Write down what you prefer and where you would like to rest. If you do not mind, write that too. You can change it at any time.',
+    how: 'Write down what you prefer and where you would like to rest. If you have no preference, write that too. You can change it at any time.',
     haveReady: ['The deed to any family plot'],
     unless: { disposition: ['burial', 'cremation', 'donation'] },
     actions: [{ type: 'section', label: 'Open wishes', section: 'Wishes' }],

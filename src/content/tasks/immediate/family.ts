@@ -1,0 +1,70 @@
+import type { TaskTemplate } from '@/lib/types/taskTemplate';
+
+export const FAMILY_TASKS: TaskTemplate[] = [
+  {
+    key: 'tell-close-family',
+    title: 'Tell close family and friends',
+    phase: 'immediate',
+    why: 'The people closest to them will want to hear it from someone they know.',
+    how: 'Call a few people, and ask each to tell a few more. Ask them to keep it off social media until everyone close has heard. You do not have to explain how it happened.',
+    haveReady: ['A short list of names and numbers'],
+    phoneScript:
+      'I have very sad news: [name] has died. I will tell you more when I can. Could you let [names] know for me?',
+    actions: [],
+  },
+  {
+    key: 'take-time-to-say-goodbye',
+    title: 'Take time to say goodbye, if you wish',
+    phase: 'immediate',
+    why: 'After an expected death there is no rush. Some people find comfort in a quiet while together, and others would rather not stay. Either is all right.',
+    how: 'Tell the nurse or staff how long you would like, and whether anyone is on the way. If donation is planned, mention it first, because it has time limits.',
+    haveReady: ['The names of anyone who would want to be there'],
+    when: { circumstance: ['expected'] },
+    actions: [],
+  },
+  {
+    key: 'ask-for-company',
+    title: 'Ask someone to be with you',
+    phase: 'immediate',
+    why: 'It is hard to think clearly after a death, and you do not have to do this alone. Most of this list can wait.',
+    how: 'Ask one person to come over, drive or take notes on calls. Try to eat something and rest. If it feels like too much, call or text 988 at any hour. It is free, and it is for any kind of distress.',
+    haveReady: ['The name of one person you trust'],
+    actions: [{ type: 'article', label: 'Read about early grief', articleId: 'early-grief' }],
+  },
+  {
+    key: 'talk-with-children',
+    title: 'Talk with any children about the death',
+    phase: 'immediate',
+    why: 'Children cope better with simple, true words. Saying that someone is asleep or on a trip can frighten them.',
+    how: 'Say that the person died, and that their body has stopped working and will not start again. Tell them who will look after them. They may be sad one moment and playing the next, and that is normal.',
+    haveReady: ['A quiet place', 'Another adult they trust'],
+    when: { dependents: ['yes'] },
+    actions: [
+      { type: 'article', label: 'Read about children and grief', articleId: 'children-and-grief' },
+    ],
+  },
+  {
+    key: 'find-funeral-wishes',
+    title: 'Look for their wishes or a prepaid plan',
+    phase: 'immediate',
+    why: 'They may have already chosen, or paid for, a funeral home or a grave. Knowing now can spare you decisions and keep you from paying twice.',
+    how: 'Look where they kept important papers, and ask close family or their lawyer. See whether they named someone to make funeral decisions. If not, that usually falls to the closest relative.',
+    haveReady: ['Any letter of wishes, funeral contract or cemetery deed'],
+    unless: { job: ['child'] },
+    actions: [
+      { type: 'section', label: 'Open wishes', section: 'Wishes' },
+      { type: 'article', label: 'Read about who decides', articleId: 'who-decides' },
+    ],
+  },
+  {
+    key: 'confirm-who-decides',
+    title: 'Find out who can make the decisions',
+    phase: 'immediate',
+    why: 'The funeral home needs the signature of the person with the legal right to decide.',
+    how: 'Anyone they formally named comes first. With no spouse, it is commonly the adult children, then the parents. State law sets the order, so ask the funeral home who must sign. It helps to pick one person to speak for everyone.',
+    haveReady: ['Any paper that names someone to decide', 'The names of the closest relatives'],
+    when: { spouse: ['no'] },
+    unless: { job: ['child'] },
+    actions: [{ type: 'article', label: 'Read about who decides', articleId: 'who-decides' }],
+  },
+];
