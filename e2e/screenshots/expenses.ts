@@ -26,6 +26,13 @@ test('new expense with a deposit and a receipt', async ({ app, page }) => {
   await app.saveScreenshot('expense-deposit');
 });
 
+test('unpaid expense marked as paid', async ({ app }) => {
+  test.skip(SCREENSHOT_SAMPLE === 'empty', 'the empty sample has no expense');
+  await app.press(/^Catering, .*Elm Street/);
+  await app.press('Paid', 'switch');
+  await app.saveScreenshot('expense-paid-later');
+});
+
 test('who paid and repayment', async ({ app }) => {
   await app.press('Expense options');
   await app.press('Who paid');

@@ -17,13 +17,7 @@ export const ledgerAtom = createQueryAtom(
 /** The expenses as `ExpenseRow` takes them, newest first. */
 export const ledgerEntriesAtom = atom((get) => get(ledgerAtom).entries);
 
-export const chartDataAtom = atom((get) =>
-  getChartData(
-    Object.fromEntries(
-      get(ledgerAtom).categoryTotals.map((total) => [total.category, total.amountMinorUnits]),
-    ),
-  ),
-);
+export const chartDataAtom = atom((get) => getChartData(get(ledgerAtom).categoryTotals));
 
 /** Summed in SQL, so that the Dashboard opens without loading the ledger. */
 export const spentMinorUnitsAtom = createPlanQueryAtom(['expenses'], sumExpenses);

@@ -1,18 +1,21 @@
 import { eq } from 'drizzle-orm';
 
 import { toCalendarDate } from '@/lib/dates/calendarDates';
+import { findPossibleDuplicates } from '@/lib/quotes/possibleDuplicates';
 import {
-  type ChoosableQuote,
+  type ChoiceAnswers,
   findChosenExpense,
   getChoiceError,
   getPaymentDecisions,
-  type PaymentDecision,
+  isVendorChange,
+  type QuoteChoice,
 } from '@/lib/quotes/quoteChoice';
 import { getQuoteTotal } from '@/lib/quotes/summarizeQuote';
-import type { Expense } from '@/lib/types/expense';
 import { UserFacingError } from '@/lib/UserFacingError';
 
+import { removeUnpaidBalance } from './expenseEdits';
 import { insertExpense, updateExpense } from './expenses';
+import { mergeExpenses } from './mergeExpenses';
 import { deletePayment } from './payments';
 import { getPlan } from './plans';
 import { findQuote } from './quotes';
@@ -20,48 +23,66 @@ import { readLedger } from './readLedger';
 import { quotes } from './schema';
 import type { WriteContext } from './WriteContext';
 
-function getExpenseColumns(
-  quote: ChoosableQuote,
-): Pick<Expense, 'amountMinorUnits' | 'payee' | 'vendorId' | 'quoteId'> {
-  return {
+/** Adds the expense of the choice, or reuses that of the previous one. Returns its id. */
+function saveQuoteExpense(
+  context: WriteContext,
+  { quote, chosenExpense, decision }: QuoteChoice,
+): string {
+  const { database, planId, now, generateId } = context;
+  const columns = {
     amountMinorUnits: quote.totalMinorUnits,
     payee: null,
     vendorId: quote.vendorId,
     quoteId: quote.id,
   };
-}
+  const newBillColumns = { ...columns, date: toCalendarDate(now), receiptPath: null };
 
-function addQuoteExpense(context: WriteContext, quote: ChoosableQuote): void {
-  const { database, planId, now, generateId } = context;
+  if (chosenExpense && decision !== 'kept') {
+    if (decision === 'refunded') {
+      for (const payment of chosenExpense.payments) deletePayment(database, payment.id);
+    }
+    updateExpense(
+      context,
+      chosenExpense.id,
+      isVendorChange(quote, chosenExpense) ? newBillColumns : columns,
+    );
+    return chosenExpense.id;
+  }
+
+  if (chosenExpense) removeUnpaidBalance(context, chosenExpense);
+  const id = generateId();
   insertExpense(database, {
-    ...getExpenseColumns(quote),
-    id: generateId(),
+    ...newBillColumns,
+    id,
     planId,
     category: 'funeral_home',
-    date: toCalendarDate(now),
     note: null,
-    receiptPath: null,
     createdAt: now,
     updatedAt: now,
   });
+  return id;
 }
 
 /**
- * Makes `quoteId` the plan's only chosen quote, with one expense for its total. `decision` must be
- * one of `getPaymentDecisions`, or null when there are none.
+ * Makes `quoteId` the plan's only chosen quote, with one expense for its total. It can detach a
+ * receipt, so call it through `preserveReceipts`.
  */
 export function chooseQuote(
   context: WriteContext,
   quoteId: string,
-  decision: PaymentDecision | null,
+  { decision, isPartOfBillById }: ChoiceAnswers,
 ): void {
   const { database, planId } = context;
   const savedQuote = findQuote(database, quoteId);
   if (!savedQuote) throw new Error(`no quote has quoteId ${quoteId}`);
   const quote = { ...savedQuote, totalMinorUnits: getQuoteTotal(savedQuote) };
-  const chosenExpense = findChosenExpense(readLedger(database, planId).entries);
+  const { entries } = readLedger(database, planId);
+  const chosenExpense = findChosenExpense(entries);
+  const possibleDuplicates = findPossibleDuplicates(entries, quote);
+  const mergedEntries = possibleDuplicates.filter(({ id }) => isPartOfBillById[id]);
+  const choice = { quote, chosenExpense, decision, mergedEntries };
 
-  const errorMessage = getChoiceError(quote, chosenExpense, getPlan(database, planId).currency);
+  const errorMessage = getChoiceError(choice, getPlan(database, planId).currency);
   if (errorMessage !== null) throw new UserFacingError(errorMessage);
 
   const decisions = getPaymentDecisions(quote, chosenExpense);
@@ -69,20 +90,14 @@ export function chooseQuote(
   if (!isValidDecision) {
     throw new RangeError(`decision must be one of [${decisions}], received ${decision}`);
   }
-
-  if (!chosenExpense) {
-    addQuoteExpense(context, quote);
-  } else if (decision === 'kept') {
-    const { id, paidMinorUnits } = chosenExpense;
-    updateExpense(context, id, { amountMinorUnits: paidMinorUnits, quoteId: null });
-    addQuoteExpense(context, quote);
-  } else {
-    if (decision === 'refunded') {
-      for (const payment of chosenExpense.payments) deletePayment(database, payment.id);
-    }
-    // Reusing the row keeps the note and the receipt that the user added.
-    updateExpense(context, chosenExpense.id, getExpenseColumns(quote));
+  const unansweredEntry = possibleDuplicates.find(({ id }) => !(id in isPartOfBillById));
+  if (unansweredEntry) {
+    throw new RangeError(`isPartOfBillById has no answer for expense ${unansweredEntry.id}`);
   }
+
+  const expenseId = saveQuoteExpense(context, choice);
+  const mergedIds = mergedEntries.map(({ id }) => id);
+  mergeExpenses(context, mergedIds, expenseId);
   database
     .update(quotes)
     .set({ chosenTotalMinorUnits: quote.totalMinorUnits })

@@ -1,10 +1,11 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
 import type { ExpenseDetails, PaymentDetails } from '@/lib/expenses/expenseForm';
+import type { LedgerEntry } from '@/lib/expenses/ledger';
 import { sumAmounts } from '@/lib/money/sumAmounts';
 import type { Expense } from '@/lib/types/expense';
 
-import { insertExpense, updateExpense } from './expenses';
+import { deleteExpenseRow, insertExpense, updateExpense } from './expenses';
 import { insertPayment, updatePayment } from './payments';
 import { resolvePersonId } from './people';
 import { payments } from './schema';
@@ -39,8 +40,8 @@ function replacePayments(
   }
 }
 
-/** Adds or updates an expense, and makes `edit.payments` its only payments. */
-export function saveExpenseRows(context: WriteContext, edit: ExpenseEdit): void {
+/** Adds or updates an expense, and makes `edit.payments` its only payments. Returns its id. */
+export function saveExpenseRows(context: WriteContext, edit: ExpenseEdit): string {
   const { database, planId, now, generateId } = context;
   const { expenseId, columns } = edit;
   const paidMinorUnits = sumAmounts(edit.payments);
@@ -64,4 +65,11 @@ export function saveExpenseRows(context: WriteContext, edit: ExpenseEdit): void 
     updateExpense(context, id, columns);
   }
   replacePayments(context, id, edit.payments);
+  return id;
+}
+
+/** Lowers `entry` to what was paid and unlinks its quote, or deletes it when nothing was paid. */
+export function removeUnpaidBalance(context: WriteContext, entry: LedgerEntry): void {
+  if (entry.paidMinorUnits === 0) deleteExpenseRow(context.database, entry.id);
+  else updateExpense(context, entry.id, { amountMinorUnits: entry.paidMinorUnits, quoteId: null });
 }

@@ -23,7 +23,7 @@ import { document, expense, INITIAL_ROWS, shareLink } from './initialRows';
 const PHOTO_FILE = createPhotoFile();
 const PDF_FILE = createPdfFile();
 
-async function saveExpenseWithPhoto(context, savedExpense) {
+async function saveExpenseWithPhoto(context, savedExpense, mergeTargetId) {
   const details = {
     columns: {
       amountMinorUnits: 45_000,
@@ -36,7 +36,7 @@ async function saveExpenseWithPhoto(context, savedExpense) {
     payments: [{ paymentId: null, personName: 'Ana', amountMinorUnits: 5_000, date: TODAY }],
     receipt: await prepareReceipt(context, await pickFile(context, PHOTO_FILE), 'camera'),
   };
-  await saveExpense(context, PLAN_ID, details, savedExpense);
+  await saveExpense(context, PLAN_ID, details, savedExpense, mergeTargetId);
 }
 
 async function importFile(context, file) {
@@ -65,6 +65,9 @@ async function createBackupBytes() {
 export const SERVICE_OPERATIONS = {
   'adding an expense with a receipt': { runOperation: (context) => saveExpenseWithPhoto(context) },
   'replacing a receipt': { runOperation: (context) => saveExpenseWithPhoto(context, expense) },
+  'merging an expense into a bill that has a receipt': {
+    runOperation: (context) => saveExpenseWithPhoto(context, undefined, expense.id),
+  },
   'deleting an expense': { runOperation: (context) => deleteExpense(context, expense) },
   'importing a photo': { runOperation: (context) => importFile(context, PHOTO_FILE) },
   'importing a PDF': { runOperation: (context) => importFile(context, PDF_FILE) },

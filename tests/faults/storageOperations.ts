@@ -51,10 +51,10 @@ export const STORAGE_OPERATIONS = {
   'deleting a vendor': createOperation((context) => deleteVendor(context, vendor.id)),
   'editing a quote': createOperation((context) => saveQuote(context, unchosenQuote, QUOTE_DETAILS)),
   'choosing a quote and keeping the payments': createOperation((context) =>
-    chooseQuote(context, unchosenQuote.id, 'kept'),
+    chooseQuote(context, unchosenQuote.id, { decision: 'kept', isPartOfBillById: {} }),
   ),
   'choosing a quote after a refund': createOperation((context) =>
-    chooseQuote(context, unchosenQuote.id, 'refunded'),
+    chooseQuote(context, unchosenQuote.id, { decision: 'refunded', isPartOfBillById: {} }),
   ),
   'changing the currency': createOperation((context) => saveBudget(context, { currency: 'JPY' })),
   'merging two people': createOperation((context) =>

@@ -26,7 +26,9 @@ test('a family calls three funeral homes, fills in a missing price and chooses o
   await savePrices({ 'Basic services fee': '1250', 'Crematory fee': '375' });
 
   // Riverside has the lower full total only because its urn was not asked.
-  expect(screen.getByText('Oak Hill is $25 lower')).toBeVisible();
+  expect(
+    screen.getByText('Oak Hill is $25 lower on matching items, but not in total'),
+  ).toBeVisible();
   expect(screen.getByLabelText('Urn. Oak Hill: $100. Riverside: Not asked')).toBeVisible();
   expect(screen.getByLabelText('Full total. Oak Hill: $1,700. Riverside: $1,625')).toBeVisible();
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ButtonRow } from '@/components/form/ButtonRow';
+import { DateTimeField } from '@/components/form/DateTimeField';
 import { PersonField } from '@/components/form/PersonField';
 import { RowGroup } from '@/components/form/RowGroup';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -21,7 +22,10 @@ export function FullPaymentFields({
   savedPayment,
   onSplit,
 }: FullPaymentFieldsProps): ReactNode {
-  const [isPaid, amountText] = useWatch({ control, name: ['isPaid', 'amountText'] });
+  const [isPaid, amountText, paymentDate] = useWatch({
+    control,
+    name: ['isPaid', 'amountText', 'paymentDate'],
+  });
   const { moneyOptions, formatShortMoney } = useMoneyFormat();
 
   const amount = parseAmount(amountText, moneyOptions);
@@ -34,6 +38,9 @@ export function FullPaymentFields({
     <RowGroup footer={footer}>
       <SwitchField control={control} name="isPaid" icon="card-outline" label="Paid" />
       {isPaid && <PersonField control={control} name="payerName" label="Paid by" />}
+      {isPaid && paymentDate !== null && (
+        <DateTimeField control={control} name="paymentDate" label="Paid on" />
+      )}
       <ButtonRow icon="people-outline" label="Deposit or split payment" onPress={onSplit} />
     </RowGroup>
   );

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { vendorsAtom } from '@/atoms/vendors';
@@ -21,10 +21,15 @@ export function PayeeField({ control }: PayeeFieldProps): ReactNode {
   const { isOpen, openSheet, closeSheet } = useSheet();
   const vendors = useAtomValue(vendorsAtom);
 
-  const vendorOptions = vendors
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => compareText(first.label, second.label));
+  const [vendorOptions, setVendorOptions] = useState<{ value: string; label: string }[]>([]);
+
   const payeeName = vendors.find(({ id }) => id === payee.vendorId)?.name ?? payee.text;
+
+  function handleOpen(): void {
+    const options = vendors.map(({ id, name }) => ({ value: id, label: name }));
+    setVendorOptions(options.sort((first, second) => compareText(first.label, second.label)));
+    openSheet();
+  }
 
   return (
     <>
@@ -32,7 +37,7 @@ export function PayeeField({ control }: PayeeFieldProps): ReactNode {
         icon="storefront-outline"
         label="Payee"
         value={payeeName || NO_PAYEE_OPTION.label}
-        onPress={openSheet}
+        onPress={handleOpen}
       />
       <OptionPicker<string | null>
         title="Payee"

@@ -40,8 +40,9 @@ export function PaymentFields({ form, fullPayment }: PaymentFieldsProps): ReactN
   function handleSplit(): void {
     const firstPayment = fullPayment
       ? getPaymentFormValues(fullPayment, moneyOptions)
-      : { paymentId: null, amountText: '', date: today };
-    append({ ...firstPayment, personName: getValues('payerName') });
+      : { paymentId: null, amountText: '' };
+    const { payerName, paymentDate, date } = getValues();
+    append({ ...firstPayment, personName: payerName, date: paymentDate ?? date });
   }
 
   function handleAddPayment(): void {

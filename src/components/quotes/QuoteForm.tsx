@@ -10,8 +10,6 @@ import { Notice } from '@/components/feedback/Notice';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AppText } from '@/components/text/AppText';
 import { useQuoteForm } from '@/hooks/quotes/useQuoteForm';
-import { useAction } from '@/hooks/useAction';
-import { useDialogs } from '@/hooks/useDialogs';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { useContactActions } from '@/hooks/vendors/useContactActions';
 import { QUOTE_KIND_DETAILS } from '@/lib/quotes/kinds';
@@ -31,29 +29,15 @@ type QuoteFormProps = {
 };
 
 export function QuoteForm({ vendor, kind, initialQuote }: QuoteFormProps): ReactNode {
-  const { form, quoteId, hasSaveFailed, handleSave, deleteAndClose } = useQuoteForm(
+  const { form, quoteId, hasSaveFailed, handleSave, handleDelete } = useQuoteForm(
     vendor.id,
     kind,
     initialQuote,
   );
   const { call } = useContactActions(vendor);
-  const { askConfirmation } = useDialogs();
   const { formatShortMoney } = useMoneyFormat();
   const savedQuote = useAtomValue(quotesAtom).find(({ id }) => id === quoteId);
   const chosenExpense = useAtomValue(chosenExpenseAtom);
-
-  const handleDelete = useAction('This quote could not be deleted', async () => {
-    const isConfirmed = await askConfirmation({
-      title: 'Delete this quote?',
-      message:
-        chosenExpense?.quoteId === quoteId
-          ? `Its prices and notes will be deleted. Its ${formatShortMoney(chosenExpense.amountMinorUnits)} expense will stay, with any payments.`
-          : 'Its prices and notes will be deleted.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAndClose();
-  });
 
   return (
     <ScrollScreen variant="modal" title="Quote" onSave={handleSave}>

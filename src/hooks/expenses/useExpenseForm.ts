@@ -44,9 +44,9 @@ export function useExpenseForm(params: StackParamList['ExpenseEdit']): ExpenseFo
   const today = useAtomValue(todayAtom);
 
   const form: ExpenseForm = useForm({
-    resolver: createFormResolver(createExpenseFormSchema({ moneyOptions, today, savedEntry })),
+    resolver: createFormResolver(createExpenseFormSchema({ moneyOptions, savedEntry })),
     defaultValues: savedEntry
-      ? getExpenseFormValues(savedEntry, moneyOptions)
+      ? getExpenseFormValues(savedEntry, today, moneyOptions)
       : getEmptyExpenseFormValues(today, vendor),
   });
   const { reset } = form;

@@ -5,10 +5,12 @@ import { planIdAtom } from '@/atoms/plan';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { useServiceContext } from '@/hooks/useServiceContext';
-import type { ExpenseDetails, PaymentDetails } from '@/lib/expenses/expenseForm';
+import type { ExpenseDetails } from '@/lib/expenses/expenseForm';
 import type { LedgerEntry } from '@/lib/expenses/ledger';
 import { getPaymentWarnings } from '@/lib/expenses/paymentWarnings';
 import * as expenseWrites from '@/services/expenses/expenseWrites';
+
+import { useBillQuestion } from './useBillQuestion';
 
 /** Each function resolves to false when the user cancels its confirmation. */
 type ExpenseWrites = {
@@ -20,13 +22,19 @@ export function useExpenseWrites(): ExpenseWrites {
   const context = useServiceContext();
   const store = useStore();
   const planId = useAtomValue(planIdAtom);
+  const askBillQuestion = useBillQuestion();
   const { askConfirmation } = useDialogs();
   const { formatShortMoney } = useMoneyFormat();
 
-  function getWarnings(entry: LedgerEntry, newPayments: PaymentDetails[]): string[] {
+  function getWarnings(savedEntry: LedgerEntry, details?: ExpenseDetails): string[] {
     const { balances } = store.get(ledgerAtom);
     return getPaymentWarnings(
-      { savedPayments: entry.payments, newPayments, balances },
+      {
+        savedEntry,
+        newPayments: details?.payments ?? [],
+        newAmountMinorUnits: details?.columns.amountMinorUnits,
+        balances,
+      },
       formatShortMoney,
     );
   }
@@ -35,7 +43,7 @@ export function useExpenseWrites(): ExpenseWrites {
     details: ExpenseDetails,
     savedEntry: LedgerEntry | undefined,
   ): Promise<boolean> {
-    const warnings = savedEntry ? getWarnings(savedEntry, details.payments) : [];
+    const warnings = savedEntry ? getWarnings(savedEntry, details) : [];
     const isConfirmed =
       warnings.length === 0 ||
       (await askConfirmation({
@@ -44,15 +52,19 @@ export function useExpenseWrites(): ExpenseWrites {
         confirmLabel: 'Save',
         cancelLabel: 'Keep editing',
       }));
-    if (isConfirmed) await expenseWrites.saveExpense(context, planId, details, savedEntry);
-    return isConfirmed;
+    if (!isConfirmed) return false;
+
+    const answer = await askBillQuestion(details.columns, savedEntry);
+    if (!answer) return false;
+    await expenseWrites.saveExpense(context, planId, details, savedEntry, answer.mergeTargetId);
+    return true;
   }
 
   async function deleteExpense(entry: LedgerEntry): Promise<boolean> {
     const receiptWarnings = entry.receiptPath === null ? [] : ['Its receipt will be deleted too.'];
     const isConfirmed = await askConfirmation({
       title: 'Delete this expense?',
-      message: [...receiptWarnings, ...getWarnings(entry, []), 'This cannot be undone.'].join(' '),
+      message: [...receiptWarnings, ...getWarnings(entry), 'This cannot be undone.'].join(' '),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

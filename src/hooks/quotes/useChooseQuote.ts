@@ -1,8 +1,14 @@
+import { usePlatform } from '@/hooks/usePlatform';
 import { useWrite } from '@/hooks/useWrite';
-import type { PaymentDecision } from '@/lib/quotes/quoteChoice';
+import type { ChoiceAnswers } from '@/lib/quotes/quoteChoice';
+import { preserveReceipts } from '@/services/expenses/preserveReceipts';
 import { chooseQuote } from '@/storage/chooseQuote';
 
-export function useChooseQuote(): (quoteId: string, decision: PaymentDecision | null) => void {
+export function useChooseQuote(): (quoteId: string, answers: ChoiceAnswers) => void {
   const runWrite = useWrite();
-  return (quoteId, decision) => runWrite((context) => chooseQuote(context, quoteId, decision));
+  const { files } = usePlatform();
+  return (quoteId, answers) =>
+    runWrite((context) =>
+      preserveReceipts(context, files, () => chooseQuote(context, quoteId, answers)),
+    );
 }

@@ -21,6 +21,8 @@ import type { ItemizedQuote } from '@/lib/quotes/summarizeQuote';
 import type { QuoteKind } from '@/lib/types/quote';
 import { deleteQuote, saveQuote } from '@/storage/quotes';
 
+import { useDeleteWithQuotes } from './useDeleteWithQuotes';
+
 const SAVE_ERROR_TITLE = 'This quote could not be saved';
 
 const LEAVE_CONFIRMATION = {
@@ -37,7 +39,7 @@ type QuoteForm = {
   hasSaveFailed: boolean;
   /** Closes the form, unless a price is unparseable or saving fails. */
   handleSave(): Promise<void>;
-  deleteAndClose(): void;
+  handleDelete(): Promise<void>;
 };
 
 /** Returns a form that saves every change at once. `initialQuote` is undefined for a new quote. */
@@ -48,6 +50,7 @@ export function useQuoteForm(
 ): QuoteForm {
   const navigation = useNavigation();
   const runWrite = useWrite();
+  const deleteWithQuotes = useDeleteWithQuotes();
   const { generateId } = usePlatform();
   const { moneyOptions } = useMoneyFormat();
   const { askConfirmation, showError } = useDialogs();
@@ -112,10 +115,15 @@ export function useQuoteForm(
     return form.handleSubmit(closeForm)();
   });
 
-  function deleteAndClose(): void {
-    runWrite((context) => deleteQuote(context, quoteId));
-    closeForm();
-  }
+  const handleDelete = useAction('This quote could not be deleted', async () => {
+    const isDeleted = await deleteWithQuotes({
+      title: 'Delete this quote?',
+      message: 'Its prices and notes will be deleted.',
+      quoteIds: [quoteId],
+      deleteRows: (context) => deleteQuote(context, quoteId),
+    });
+    if (isDeleted) closeForm();
+  });
 
-  return { form, quoteId, hasSaveFailed, handleSave, deleteAndClose };
+  return { form, quoteId, hasSaveFailed, handleSave, handleDelete };
 }

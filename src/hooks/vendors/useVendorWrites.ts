@@ -1,12 +1,11 @@
 import { useWrite } from '@/hooks/useWrite';
 import type { VendorDetails } from '@/lib/types/vendor';
-import { addVendor, deleteVendor, updateVendor } from '@/storage/vendors';
+import { addVendor, updateVendor } from '@/storage/vendors';
 
 type VendorWrites = {
   /** Returns the id of the new vendor. */
   addVendor(details: VendorDetails): string;
   updateVendor(vendorId: string, changes: Partial<VendorDetails>): void;
-  deleteVendor(vendorId: string): void;
 };
 
 export function useVendorWrites(): VendorWrites {
@@ -15,6 +14,5 @@ export function useVendorWrites(): VendorWrites {
     addVendor: (details) => runWrite((context) => addVendor(context, details)),
     updateVendor: (vendorId, changes) =>
       runWrite((context) => updateVendor(context, vendorId, changes)),
-    deleteVendor: (vendorId) => runWrite((context) => deleteVendor(context, vendorId)),
   };
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import { isCurrencyCode } from '@/lib/money/currencies';
+import { CURRENCIES, isCurrencyCode } from '@/lib/money/currencies';
+import { getMaxAmountMinorUnits } from '@/lib/money/parseAmount';
+import { getMimeEssence } from '@/lib/text/getMimeEssence';
 import { DOCUMENT_TYPES } from '@/lib/types/document';
 import { EXPENSE_CATEGORIES, REPAYMENT_SOURCES } from '@/lib/types/expense';
 import type { PromptKey } from '@/lib/types/plan';
@@ -9,8 +11,9 @@ import { tailoringAnswersSchema } from '@/lib/types/tailoring';
 import { PHASES } from '@/lib/types/task';
 import { VENDOR_TYPES } from '@/lib/types/vendor';
 
-/** The largest amount that a form accepts, in a currency with four decimal places. */
-const MAX_AMOUNT_MINOR_UNITS = 10 ** 11;
+const MAX_AMOUNT_MINOR_UNITS = Math.max(
+  ...CURRENCIES.map(({ code }) => getMaxAmountMinorUnits(code)),
+);
 
 function isInstant(text: string): boolean {
   return /^\d{4}-/.test(text) && new Date(text).toJSON() === text;
@@ -129,7 +132,10 @@ const documentSchema = v.object({
   type: v.picklist(DOCUMENT_TYPES),
   localPath: v.string(),
   thumbnailPath: nullableTextSchema,
-  mimeType: v.pipe(v.string(), v.regex(/^[\w.+-]+\/[\w.+-]+$/)),
+  mimeType: v.pipe(
+    v.string(),
+    v.check((mimeType) => getMimeEssence(mimeType) === mimeType),
+  ),
   sizeBytes: v.pipe(integerSchema, v.minValue(0)),
   notes: nullableTextSchema,
   tags: v.array(v.string()),

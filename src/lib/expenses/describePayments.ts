@@ -1,9 +1,11 @@
+import type { FormatMoney } from '@/lib/money/formatAmount';
+
 import type { LedgerEntry } from './ledger';
 
 /** Returns the payment status that a list row shows, or null when no payer of a paid expense is named. */
 export function describePayments(
   { payments, unpaidMinorUnits }: LedgerEntry,
-  formatMoney: (amountMinorUnits: number) => string,
+  formatMoney: FormatMoney,
 ): string | null {
   if (payments.length === 0) return 'Not paid yet';
   if (unpaidMinorUnits > 0) return `${formatMoney(unpaidMinorUnits)} still owed`;

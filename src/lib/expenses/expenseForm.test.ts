@@ -3,14 +3,16 @@ import { createExpense, createPayment } from '@tests/support/factories';
 import * as v from 'valibot';
 
 import { createExpenseFormSchema } from './expenseForm';
-import { getEmptyExpenseFormValues } from './expenseFormValues';
+import { getEmptyExpenseFormValues, getExpenseFormValues } from './expenseFormValues';
 
 const moneyOptions = { currency: 'USD', languageTag: 'en-US', decimalSeparator: '.' };
 const expense = createExpense({ date: '2027-01-01' });
 
 function parseForm(changes, savedEntry) {
-  return v.safeParse(createExpenseFormSchema({ moneyOptions, today: TODAY, savedEntry }), {
-    ...getEmptyExpenseFormValues(TODAY),
+  return v.safeParse(createExpenseFormSchema({ moneyOptions, savedEntry }), {
+    ...(savedEntry
+      ? getExpenseFormValues(savedEntry, TODAY, moneyOptions)
+      : getEmptyExpenseFormValues(TODAY)),
     amountText: '300',
     category: 'flowers',
     ...changes,
@@ -27,7 +29,7 @@ test.each([
   ],
   ['was unpaid until now', { ...expense, payments: [] }, TODAY],
 ])('dates the full payment of an expense that %s', (_title, savedEntry, expectedDate) => {
-  const { output } = parseForm({ date: '2027-01-02' }, savedEntry);
+  const { output } = parseForm({ date: '2027-01-02', isPaid: true }, savedEntry);
 
   expect(output.payments).toMatchObject([{ date: expectedDate }]);
 });

@@ -37,29 +37,14 @@ export type ExpenseDetails = {
 
 type ExpenseFormOptions = {
   moneyOptions: AmountInputOptions & AmountFormatOptions;
-  today: CalendarDate;
   /** Undefined for a new expense. */
   savedEntry: LedgerEntry | undefined;
 };
 
-/**
- * Returns the date of the payment that the Paid switch stands for. It follows `expenseDate`,
- * unless the expense was saved unpaid or its payment has a date of its own.
- */
-function getFullPaymentDate(
-  expenseDate: CalendarDate,
-  { savedEntry, today }: ExpenseFormOptions,
-): CalendarDate {
-  if (!savedEntry) return expenseDate;
-  const savedPayment = findFullPayment(savedEntry);
-  if (!savedPayment) return today;
-  return savedPayment.date === savedEntry.date ? expenseDate : savedPayment.date;
-}
-
-export function createExpenseFormSchema(
-  options: ExpenseFormOptions,
-): v.GenericSchema<ExpenseFormValues, ExpenseDetails> {
-  const { moneyOptions, savedEntry } = options;
+export function createExpenseFormSchema({
+  moneyOptions,
+  savedEntry,
+}: ExpenseFormOptions): v.GenericSchema<ExpenseFormValues, ExpenseDetails> {
   const amountSchema = createParsedSchema((text) => parseAmount(text, moneyOptions));
   const categorySchema: v.GenericSchema<ExpenseCategory | null, ExpenseCategory> = v.picklist(
     EXPENSE_CATEGORIES,
@@ -86,6 +71,7 @@ export function createExpenseFormSchema(
       date: v.string(),
       isPaid: v.boolean(),
       payerName: optionalLineSchema,
+      paymentDate: v.nullable(v.string()),
       splitPayments: v.array(paymentSchema),
       receipt: v.nullable(receiptSchema),
       note: optionalTextSchema,
@@ -105,7 +91,7 @@ export function createExpenseFormSchema(
         paymentId: findFullPayment(savedEntry)?.id ?? null,
         personName: fields.payerName,
         amountMinorUnits,
-        date: getFullPaymentDate(date, options),
+        date: fields.paymentDate ?? date,
       };
       return {
         columns: {

@@ -30,9 +30,11 @@ export type ExpenseFormValues = {
   /** `text` is empty when `vendorId` is set. */
   payee: { vendorId: string | null; text: string };
   date: CalendarDate;
-  /** `isPaid` and `payerName` apply only while `splitPayments` is empty. */
+  /** `isPaid`, `payerName` and `paymentDate` apply only while `splitPayments` is empty. */
   isPaid: boolean;
   payerName: string;
+  /** Null while the payment follows `date`. */
+  paymentDate: CalendarDate | null;
   splitPayments: PaymentFormValues[];
   receipt: Receipt | null;
   note: string;
@@ -51,6 +53,7 @@ export function getEmptyExpenseFormValues(today: CalendarDate, vendor?: Vendor):
     date: today,
     isPaid: true,
     payerName: '',
+    paymentDate: null,
     splitPayments: [],
     receipt: null,
     note: '',
@@ -71,6 +74,7 @@ export function getPaymentFormValues(
 
 export function getExpenseFormValues(
   entry: LedgerEntry,
+  today: CalendarDate,
   options: AmountInputOptions,
 ): ExpenseFormValues {
   const fullPayment = findFullPayment(entry);
@@ -81,6 +85,7 @@ export function getExpenseFormValues(
     date: entry.date,
     isPaid: fullPayment !== undefined,
     payerName: fullPayment?.personName ?? '',
+    paymentDate: fullPayment?.date === entry.date ? null : (fullPayment?.date ?? today),
     splitPayments: fullPayment
       ? []
       : entry.payments.map((payment) => getPaymentFormValues(payment, options)),

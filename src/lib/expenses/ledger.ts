@@ -1,9 +1,9 @@
 import { groupBy } from '@/lib/groupBy';
 import { sumAmounts } from '@/lib/money/sumAmounts';
 import {
+  type CategoryTotal,
   type Expense,
   EXPENSE_CATEGORIES,
-  type ExpenseCategory,
   type Payment,
   type Repayment,
 } from '@/lib/types/expense';
@@ -42,7 +42,7 @@ export type Ledger = {
   /** In the order of `expenses`. */
   entries: LedgerEntry[];
   /** The categories that have an expense, largest first. */
-  categoryTotals: { category: ExpenseCategory; amountMinorUnits: number }[];
+  categoryTotals: CategoryTotal[];
   totalMinorUnits: number;
   paidMinorUnits: number;
   /** What is still owed to vendors. */

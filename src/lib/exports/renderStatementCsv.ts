@@ -3,7 +3,7 @@ import { unparse } from 'papaparse';
 import { CATEGORIES } from '@/lib/expenses/categories';
 import type { Ledger, PersonBalance } from '@/lib/expenses/ledger';
 import { REPAYMENT_SOURCE_LABELS } from '@/lib/expenses/repaymentSources';
-import { formatDecimalAmount } from '@/lib/money/formatAmount';
+import { formatDecimalAmount, type FormatMoney } from '@/lib/money/formatAmount';
 import type { AmountInputOptions } from '@/lib/money/parseAmount';
 
 import { getNumberedEntries, type NumberedEntry } from './getNumberedEntries';
@@ -32,9 +32,7 @@ const COLUMNS = [
 
 type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
-type FormatNumber = (amountMinorUnits: number) => string;
-
-function getEntryRows(entry: NumberedEntry, formatNumber: FormatNumber): CsvRow[] {
+function getEntryRows(entry: NumberedEntry, formatNumber: FormatMoney): CsvRow[] {
   const sharedCells: CsvRow = {
     'Expense no.': entry.entryNumber,
     'Paid to': entry.payeeName,
@@ -58,7 +56,7 @@ function getEntryRows(entry: NumberedEntry, formatNumber: FormatNumber): CsvRow[
   return [expenseRow, ...paymentRows];
 }
 
-function getRepaymentRows(balance: PersonBalance, formatNumber: FormatNumber): CsvRow[] {
+function getRepaymentRows(balance: PersonBalance, formatNumber: FormatMoney): CsvRow[] {
   return balance.repayments.map((repayment) => ({
     Type: 'Repayment',
     Date: repayment.date,

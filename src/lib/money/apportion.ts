@@ -1,3 +1,5 @@
+import { roundByLargestRemainder } from './roundByLargestRemainder';
+
 /**
  * Splits `total` in proportion to `weights` by the largest remainder method, so the shares add up
  * to `total`. All values are non-negative integers. A tie goes to the lower index.
@@ -13,17 +15,11 @@ export function apportion(total: number, weights: readonly number[]): number[] {
     throw new RangeError(`weights must include a positive value, received [${weights}]`);
   }
 
-  const quotas = weights.map((weight, index) => {
+  const quotas = weights.map((weight) => {
     // The product of two large amounts exceeds Number.MAX_SAFE_INTEGER.
     const product = BigInt(total) * BigInt(weight);
     const divisor = BigInt(weightSum);
-    return { index, share: Number(product / divisor), remainder: Number(product % divisor) };
+    return { quotient: Number(product / divisor), remainder: Number(product % divisor) };
   });
-  const unassignedCount = quotas.reduce((count, { share }) => count - share, total);
-  const roundedUpQuotas = new Set(
-    [...quotas]
-      .sort((first, second) => second.remainder - first.remainder || first.index - second.index)
-      .slice(0, unassignedCount),
-  );
-  return quotas.map((quota) => (roundedUpQuotas.has(quota) ? quota.share + 1 : quota.share));
+  return roundByLargestRemainder(quotas, total);
 }

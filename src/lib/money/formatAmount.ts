@@ -3,6 +3,8 @@ import { normalizeLine } from '@/lib/text/normalizeLine';
 import { getCurrencyExponent } from './currencies';
 import type { AmountInputOptions } from './parseAmount';
 
+export type FormatMoney = (amountMinorUnits: number) => string;
+
 export type AmountFormatOptions = { currency: string; languageTag: string };
 
 const numberFormatCache = new Map<string, Intl.NumberFormat>();

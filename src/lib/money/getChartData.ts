@@ -1,9 +1,7 @@
-import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@/lib/types/expense';
+import type { CategoryTotal } from '@/lib/types/expense';
 
 import { apportion } from './apportion';
 import { sumAmounts } from './sumAmounts';
-
-type CategoryTotal = { category: ExpenseCategory; amountMinorUnits: number };
 
 /** The fractions are of a full turn: the first slice starts at 0 and the last ends at 1. */
 export type ChartSlice = CategoryTotal & { startFraction: number; endFraction: number };
@@ -43,17 +41,8 @@ function getLegend(totals: readonly CategoryTotal[]): LegendEntry[] {
   return totals.map((total, index) => ({ ...total, percent: percents[index] ?? 0 }));
 }
 
-/** Returns the pie slices and the legend, largest first. A category with no spending is omitted. */
-export function getChartData(
-  totalsByCategory: Partial<Record<ExpenseCategory, number>>,
-): ChartData {
-  const totals = EXPENSE_CATEGORIES.map((category) => ({
-    category,
-    amountMinorUnits: totalsByCategory[category] ?? 0,
-  }))
-    .filter((total) => total.amountMinorUnits > 0)
-    .sort((first, second) => second.amountMinorUnits - first.amountMinorUnits);
-
+/** Returns the pie slices and the legend in the order of `totals`, whose amounts are positive. */
+export function getChartData(totals: readonly CategoryTotal[]): ChartData {
   if (totals.length === 0) return { slices: [], legend: [] };
   return { slices: getSlices(mergeSmallTotals(totals)), legend: getLegend(totals) };
 }

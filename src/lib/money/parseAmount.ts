@@ -1,3 +1,4 @@
+import { hasMultipleCells } from '@/lib/text/hasMultipleCells';
 import { normalizeNumericText } from '@/lib/text/normalizeNumericText';
 import type { ParseResult } from '@/lib/types/common';
 
@@ -15,8 +16,6 @@ const APOSTROPHE_GROUP_SEPARATORS = /[\u2018\u2019\u02BC\u066C]/g;
 /** The dash that closes a whole amount in "50,-", "50.-" and "500/-". */
 const WHOLE_AMOUNT_SUFFIX = /(\d)[.,/]-(?= |$)/;
 
-/** Digits on both sides of a tab or line break, as pasted from two spreadsheet cells. */
-const MULTIPLE_CELLS_PATTERN = /\d *[\t\r\n]\s*\d/;
 const NUMBER_PATTERN = /^[.,]?\d[\d.,' ]*$/;
 /** "-50", "$-50", "50-" and the accounting form "(50)". */
 const NEGATIVE_PATTERN = /^\D*-\D*\d|\d ?-$|^\(\D*\d.*\)$/;
@@ -29,6 +28,11 @@ const INTEGER_PATTERNS = [
 ];
 
 const MALFORMED_MESSAGE = 'That does not look like an amount. Enter one number, such as 1250.';
+
+/** Returns the largest amount that a form accepts. */
+export function getMaxAmountMinorUnits(currency: string): number {
+  return MAX_AMOUNT_MAJOR_UNITS * 10 ** getCurrency(currency).exponent;
+}
 
 function normalizeAmountText(text: string, decimalSeparator: string): string {
   return normalizeNumericText(text)
@@ -113,7 +117,7 @@ function convertToMinorUnits(
 
   const amountMinorUnits = Number(integerDigits + significantDigits.padEnd(exponent, '0'));
   if (amountMinorUnits === 0) return { ok: false, error: 'Enter an amount greater than zero.' };
-  if (amountMinorUnits > MAX_AMOUNT_MAJOR_UNITS * 10 ** exponent) {
+  if (amountMinorUnits > getMaxAmountMinorUnits(code)) {
     return { ok: false, error: 'That amount is too large. Enter 10,000,000 or less.' };
   }
   return { ok: true, value: amountMinorUnits };
@@ -124,7 +128,7 @@ function convertToMinorUnits(
  * decimal separator; the device's `decimalSeparator` only decides text such as "1,234".
  */
 export function parseAmount(text: string, options: AmountInputOptions): ParseResult<number> {
-  if (MULTIPLE_CELLS_PATTERN.test(text)) return { ok: false, error: MALFORMED_MESSAGE };
+  if (hasMultipleCells(text)) return { ok: false, error: MALFORMED_MESSAGE };
 
   const currency = getCurrency(options.currency);
   const decimalSeparator = options.decimalSeparator === ',' ? ',' : '.';

@@ -1,5 +1,5 @@
 import { getCurrencyExponent } from './currencies';
-import { sumAmounts } from './sumAmounts';
+import { roundByLargestRemainder } from './roundByLargestRemainder';
 
 /**
  * Returns the minor units of `toCurrency` that have the same major-unit value, with no exchange
@@ -29,19 +29,12 @@ export function rescaleParts(
   if (exponentChange >= 0) return partsMinorUnits.map((part) => part * 10 ** exponentChange);
 
   const divisor = 10 ** -exponentChange;
-  const remainders = partsMinorUnits.map((part, index) => ({
-    index,
-    amountMinorUnits: part % divisor,
-  }));
-  const roundedUpCount = Math.round(sumAmounts(remainders) / divisor);
-  const roundedUpIndexes = remainders
-    .sort(
-      (first, second) =>
-        second.amountMinorUnits - first.amountMinorUnits || first.index - second.index,
-    )
-    .slice(0, roundedUpCount)
-    .map(({ index }) => index);
-  return partsMinorUnits.map(
-    (part, index) => Math.floor(part / divisor) + (roundedUpIndexes.includes(index) ? 1 : 0),
+  const totalMinorUnits = partsMinorUnits.reduce((sum, part) => sum + part, 0);
+  return roundByLargestRemainder(
+    partsMinorUnits.map((part) => ({
+      quotient: Math.floor(part / divisor),
+      remainder: part % divisor,
+    })),
+    rescaleAmount(totalMinorUnits, fromCurrency, toCurrency),
   );
 }

@@ -1,6 +1,7 @@
 import type { Person } from '@/lib/types/plan';
 
-/** Names that differ only in case belong to the same person. */
+import { isSameName } from './isSameName';
+
 export function findPersonByName(people: Person[], name: string): Person | undefined {
-  return people.find((person) => person.name.toLowerCase() === name.toLowerCase());
+  return people.find((person) => isSameName(person.name, name));
 }

@@ -1,6 +1,6 @@
 import type { CatalogItem } from './catalogItem';
 import { type Ranking, rankQuotes } from './rankQuotes';
-import { findLine, type QuoteSummary } from './summarizeQuote';
+import { isDeclined, type QuoteSummary } from './summarizeQuote';
 
 export const MAX_COMPARED_QUOTE_COUNT = 5;
 
@@ -43,11 +43,11 @@ export function getItemsToAsk({ items, ranking }: Comparison, quote: QuoteSummar
   const missingKeys = ranking && ranking.status !== 'ranked' ? ranking.missingKeys : [];
   return items.filter(({ key }) => {
     if (quote.coveredKeys.has(key)) return false;
-    return findLine(quote, key)?.status !== 'declined' || missingKeys.includes(key);
+    return !isDeclined(quote, key) || missingKeys.includes(key);
   });
 }
 
 /** Returns "urn, hearse". */
-export function formatItemList(items: ComparedItem[]): string {
+export function formatItemList(items: { label: string }[]): string {
   return items.map(({ label }) => label.toLowerCase()).join(', ');
 }

@@ -1,3 +1,4 @@
+import type { FormatMoney } from '@/lib/money/formatAmount';
 import type { QuoteItemStatus } from '@/lib/types/quote';
 
 import type { Comparison } from './compareQuotes';
@@ -18,7 +19,7 @@ export type ComparisonRow = {
 /** Returns the rows of the comparison table: the package prices, each item, then the totals. */
 export function getComparisonRows(
   { quotes, items, ranking }: Comparison,
-  formatMoney: (amountMinorUnits: number) => string,
+  formatMoney: FormatMoney,
 ): ComparisonRow[] {
   function getPriceCell(amountMinorUnits: number): ComparisonCell {
     return { text: formatMoney(amountMinorUnits), status: 'priced' };
@@ -46,9 +47,8 @@ export function getComparisonRows(
     rows.push({ key, label, isTotal: false, cells });
   }
   if (ranking?.status === 'ranked') {
-    const label = quotes.length === 2 ? 'Items both quoted' : 'Items all quoted';
     const cells = ranking.subtotalsMinorUnits.map(getPriceCell);
-    rows.push({ key: 'subtotal', label, isTotal: true, cells });
+    rows.push({ key: 'subtotal', label: 'Matching items', isTotal: true, cells });
   }
   const totalCells = quotes.map((quote) =>
     quote.priceGroups.length === 0 ? getLineCell(undefined) : getPriceCell(quote.totalMinorUnits),

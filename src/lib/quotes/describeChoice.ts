@@ -1,29 +1,29 @@
-import type { LedgerEntry } from '@/lib/expenses/ledger';
+import type { FormatMoney } from '@/lib/money/formatAmount';
 
-import type { PaymentDecision } from './quoteChoice';
-import type { QuoteSummary } from './summarizeQuote';
+import { isVendorChange, type QuoteChoice } from './quoteChoice';
 
-/** Returns what choosing `quote` does to the expenses, in the user's words. */
-export function describeChoice(
-  quote: QuoteSummary,
-  chosenExpense: LedgerEntry | null,
-  decision: PaymentDecision | null,
-  formatMoney: (amountMinorUnits: number) => string,
-): string {
+function describeExpense({ quote, chosenExpense }: QuoteChoice, formatMoney: FormatMoney): string {
   const totalText = formatMoney(quote.totalMinorUnits);
   if (!chosenExpense)
     return `This adds one unpaid expense of ${totalText} for ${quote.vendorName}.`;
 
   const previousText = formatMoney(chosenExpense.amountMinorUnits);
-  if (chosenExpense.quoteId === quote.id) {
-    return chosenExpense.amountMinorUnits === quote.totalMinorUnits
-      ? `This quote is already in your expenses, at ${totalText}.`
-      : `This changes its expense from ${previousText} to ${totalText}. Any payments stay.`;
+  if (chosenExpense.quoteId !== quote.id) {
+    return `${totalText} for ${quote.vendorName} replaces the ${previousText} expense of the quote you chose before.`;
   }
+  return chosenExpense.amountMinorUnits === quote.totalMinorUnits
+    ? `This quote is already in your expenses, at ${totalText}.`
+    : `This changes its expense from ${previousText} to ${totalText}. Any payments stay.`;
+}
 
-  const replacement = `${totalText} for ${quote.vendorName} replaces the ${previousText} expense of the quote you chose before.`;
-  const hasAttachments = chosenExpense.note !== null || chosenExpense.receiptPath !== null;
-  return hasAttachments && decision !== 'kept'
-    ? `${replacement} Your note or receipt stays on the expense, so check that it still applies.`
-    : replacement;
+/** Returns what `choice` does to the expenses, in the user's words. */
+export function describeChoice(choice: QuoteChoice, formatMoney: FormatMoney): string {
+  const { quote, chosenExpense, decision } = choice;
+  const sentences = [describeExpense(choice, formatMoney)];
+  if (chosenExpense && decision !== 'kept' && isVendorChange(quote, chosenExpense)) {
+    if (chosenExpense.receiptPath !== null) sentences.push('Its receipt moves to Documents.');
+    if (chosenExpense.note !== null)
+      sentences.push('Your note stays, so check that it still applies.');
+  }
+  return sentences.join(' ');
 }

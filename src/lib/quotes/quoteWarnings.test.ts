@@ -18,6 +18,11 @@ test.each([
   ],
   [{ kind: 'cremation_with_service' }, { basic_services: 500 }, ['No crematory fee from A yet']],
   [{ kind: 'direct_cremation' }, { direct_cremation: 900, crematory_fee: 'included' }, []],
+  [
+    { kind: 'immediate_burial', packagePriceMinorUnits: 199_500 },
+    { immediate_burial: 1995 },
+    ['A has two main prices'],
+  ],
 ])('warns about %j with %j: %j', (overrides, answers, expectedTitles) => {
   const warnings = getQuoteWarnings(createQuoteSummary('A', answers, overrides));
 

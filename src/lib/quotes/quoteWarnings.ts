@@ -11,9 +11,16 @@ export function hasExtraBasicServicesFee(quote: QuoteSummary): boolean {
 }
 
 export function getQuoteWarnings(quote: QuoteSummary): QuoteWarning[] {
-  const { label, isCremation } = QUOTE_KIND_DETAILS[quote.kind];
+  const { label, isCremation, baseItemKey } = QUOTE_KIND_DETAILS[quote.kind];
+  const baseLine = findLine(quote, baseItemKey);
   const warnings: QuoteWarning[] = [];
 
+  if (quote.packagePriceMinorUnits !== null && baseLine && baseLine.amountMinorUnits > 0) {
+    warnings.push({
+      title: `${quote.vendorName} has two main prices`,
+      detail: `“${baseLine.label}” is added on top of the package price. If the package covers it, mark it as included.`,
+    });
+  }
   if (hasExtraBasicServicesFee(quote)) {
     warnings.push({
       title: `${quote.vendorName} adds a basic services fee`,

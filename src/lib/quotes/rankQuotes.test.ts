@@ -12,7 +12,7 @@ function rankPair(firstAnswers, secondAnswers, firstOverrides = {}) {
 
 test.each([
   ['leaves out an item that was not asked', { urn: 100 }, {}, [1000, 1000]],
-  ['leaves out a declined item', { urn: 100 }, { urn: 'declined' }, [1000, 1000]],
+  ['counts a declined item as zero', { urn: 100 }, { urn: 'declined' }, [1100, 1000]],
   ['counts a free item as zero', { urn: 100 }, { urn: 0 }, [1100, 1000]],
   ['counts an included item against its price', { urn: 'included' }, { urn: 90 }, [1000, 1090]],
   ['matches custom lines by name', { 'Café fee': 10 }, { 'CAFE  FEE.': 20 }, [1010, 1020]],

@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/groupBy';
+import type { FormatMoney } from '@/lib/money/formatAmount';
 import { getSearchText } from '@/lib/text/matchesQuery';
 import { normalizeLine } from '@/lib/text/normalizeLine';
 import type { Quote, QuoteItem, QuoteItemStatus } from '@/lib/types/quote';
@@ -135,10 +136,11 @@ export function findLine(quote: QuoteSummary, key: string): QuoteLine | undefine
   return quote.lines.find((line) => line.key === key);
 }
 
+export function isDeclined(quote: QuoteSummary, key: string): boolean {
+  return findLine(quote, key)?.status === 'declined';
+}
+
 /** A quote with no price never reads as costing zero. */
-export function formatQuoteTotal(
-  quote: QuoteSummary,
-  formatMoney: (amountMinorUnits: number) => string,
-): string {
+export function formatQuoteTotal(quote: QuoteSummary, formatMoney: FormatMoney): string {
   return quote.priceGroups.length === 0 ? 'No prices yet' : formatMoney(quote.totalMinorUnits);
 }

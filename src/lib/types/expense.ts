@@ -58,3 +58,5 @@ export type Repayment = {
   date: CalendarDate;
   createdAt: Instant;
 };
+
+export type CategoryTotal = { category: ExpenseCategory; amountMinorUnits: number };

@@ -18,12 +18,16 @@ async function openExpense(amountMinorUnits) {
 }
 
 describe('an expense paid in full', () => {
-  test('says that its payment follows a new amount, and saves both', async () => {
+  test('asks before its payment follows a new amount', async () => {
     const context = await openExpense(30_000);
 
     await fillField('Amount', '350');
     expect(screen.getByText(/^The payment changes from \$300 to \$350/)).toBeVisible();
     await press('Save');
+    expect(context.platform.dialogs.getOpenDialog().message).toMatch(
+      /^The payment by Maria will change from \$300 to \$350/,
+    );
+    await pressDialogButton(context, 'Save');
 
     expect(readRows(context, 'payments')).toMatchObject([
       { id: 'payment-1', amountMinorUnits: 35_000 },
@@ -54,6 +58,15 @@ describe('an expense paid in full', () => {
 
     expect(screen.getByText('Today · Not paid yet')).toBeVisible();
   });
+});
+
+test('marking an unpaid expense as paid shows the payment date', async () => {
+  await launchExpenses({ expenses: [createExpense({ date: '2026-10-01' })] });
+  await press(/^Flowers, \$300\.00/);
+
+  await press('Paid', 'switch');
+
+  expect(screen.getByRole('button', { name: /^Paid on/ })).toBeVisible();
 });
 
 describe('an expense with a deposit', () => {

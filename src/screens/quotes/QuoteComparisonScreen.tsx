@@ -11,6 +11,7 @@ import { FuneralHomePicker } from '@/components/quotes/FuneralHomePicker';
 import { KindComparison } from '@/components/quotes/KindComparison';
 import { AppText } from '@/components/text/AppText';
 import { QUOTE_KIND_DETAILS } from '@/lib/quotes/kinds';
+import { QUOTE_KINDS } from '@/lib/types/quote';
 import type { ScreenProps } from '@/lib/types/routes';
 
 export function QuoteComparisonScreen({
@@ -18,30 +19,37 @@ export function QuoteComparisonScreen({
   route,
 }: ScreenProps<'QuoteComparison'>): ReactNode {
   const allQuotes = useAtomValue(quotesAtom);
-  const kinds = useAtomValue(quotedKindsAtom).map(({ kind }) => kind);
+  const defaultKind = useAtomValue(quotedKindsAtom)[0]?.kind;
 
   const [requestedKind, setRequestedKind] = useState(route.params?.kind);
 
-  const selectedKind = kinds.find((kind) => kind === requestedKind) ?? kinds[0];
+  const selectedKind = allQuotes.length > 0 ? (requestedKind ?? defaultKind) : undefined;
   const quotes = allQuotes.filter((quote) => quote.kind === selectedKind);
+  const quotedVendorIds = quotes.map((quote) => quote.vendorId);
+
+  function handleSelectVendor(vendorId: string): void {
+    // A second call to a vendor may be about another kind, so the form asks which.
+    const kind = quotedVendorIds.includes(vendorId) ? undefined : selectedKind;
+    navigation.navigate('QuoteEdit', { vendorId, kind });
+  }
 
   return (
     <ScrollScreen variant="page" title="Compare prices">
       <ChosenQuoteStatus />
-      {selectedKind ? (
-        <>
-          <View role="radiogroup" aria-label="Kind of quote" className="flex-row flex-wrap gap-x-2">
-            {kinds.map((kind) => (
-              <ChoiceChip
-                key={kind}
-                label={QUOTE_KIND_DETAILS[kind].label}
-                isSelected={kind === selectedKind}
-                onPress={() => setRequestedKind(kind)}
-              />
-            ))}
-          </View>
-          <KindComparison key={selectedKind} kind={selectedKind} quotes={quotes} />
-        </>
+      {allQuotes.length > 0 && (
+        <View role="radiogroup" aria-label="Kind of quote" className="flex-row flex-wrap gap-x-2">
+          {QUOTE_KINDS.map((kind) => (
+            <ChoiceChip
+              key={kind}
+              label={QUOTE_KIND_DETAILS[kind].label}
+              isSelected={kind === selectedKind}
+              onPress={() => setRequestedKind(kind)}
+            />
+          ))}
+        </View>
+      )}
+      {selectedKind && quotes.length > 0 ? (
+        <KindComparison key={selectedKind} kind={selectedKind} quotes={quotes} />
       ) : (
         <View className="gap-2">
           <AppText role="heading" variant="title">
@@ -59,8 +67,8 @@ export function QuoteComparisonScreen({
       )}
       <FuneralHomePicker
         title={selectedKind ? 'Record another quote' : 'Record your first quote'}
-        quotedVendorIds={quotes.map((quote) => quote.vendorId)}
-        onSelect={(vendorId) => navigation.navigate('QuoteEdit', { vendorId, kind: selectedKind })}
+        quotedVendorIds={quotedVendorIds}
+        onSelect={handleSelectVendor}
       />
       <PillButton
         variant="plain"

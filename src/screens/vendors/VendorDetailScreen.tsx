@@ -13,13 +13,12 @@ import type { MenuAction } from '@/components/sheets/MenuSheet';
 import { AppText } from '@/components/text/AppText';
 import { VendorProfile } from '@/components/vendors/VendorProfile';
 import { useAction } from '@/hooks/useAction';
-import { useDialogs } from '@/hooks/useDialogs';
 import { useToast } from '@/hooks/useToast';
+import { useDeleteVendor } from '@/hooks/vendors/useDeleteVendor';
 import { useVendor } from '@/hooks/vendors/useVendor';
 import { useVendorWrites } from '@/hooks/vendors/useVendorWrites';
 import type { LedgerEntry } from '@/lib/expenses/ledger';
 import type { ScreenProps } from '@/lib/types/routes';
-import { describeVendorDeletion } from '@/lib/vendors/describeVendorDeletion';
 
 function renderExpense({ item }: { item: LedgerEntry }): ReactElement {
   return <ExpenseRow entry={item} />;
@@ -28,11 +27,11 @@ function renderExpense({ item }: { item: LedgerEntry }): ReactElement {
 export function VendorDetailScreen({ navigation, route }: ScreenProps<'VendorDetail'>): ReactNode {
   const { vendorId } = route.params;
   const vendor = useVendor(vendorId);
-  const { updateVendor, deleteVendor } = useVendorWrites();
-  const { askConfirmation } = useDialogs();
+  const { updateVendor } = useVendorWrites();
   const showToast = useToast();
   const quotes = useAtomValue(quotesAtom).filter((quote) => quote.vendorId === vendorId);
   const entries = useAtomValue(ledgerEntriesAtom).filter((entry) => entry.vendorId === vendorId);
+  const deleteVendor = useDeleteVendor(vendor, quotes, entries);
 
   function handleEdit(): void {
     navigation.navigate('VendorEdit', { vendorId });
@@ -43,14 +42,7 @@ export function VendorDetailScreen({ navigation, route }: ScreenProps<'VendorDet
   );
 
   const handleDelete = useAction('This vendor could not be deleted', async () => {
-    const isConfirmed = await askConfirmation({
-      title: `Delete ${vendor.name}?`,
-      message: describeVendorDeletion(quotes.length, entries.length),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteVendor(vendorId);
+    if (!(await deleteVendor())) return;
     navigation.goBack();
     showToast(`Deleted “${vendor.name}”`);
   });

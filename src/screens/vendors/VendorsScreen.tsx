@@ -27,6 +27,7 @@ export function VendorsScreen(): ReactNode {
   const vendors = filterVendors(vendorIndex, filter);
   const hasVendors = vendorIndex.length > 0;
   const totalText = formatCount(vendorIndex.length, 'contact');
+  const addButton = { label: 'Add vendor', onPress: handleAdd };
 
   function handleAdd(): void {
     // The filter could hide the new vendor.
@@ -38,7 +39,7 @@ export function VendorsScreen(): ReactNode {
     <ListScreen
       variant="root"
       title="Vendors"
-      floatingButton={{ icon: 'add', label: 'Add vendor', onPress: handleAdd }}
+      floatingButton={hasVendors ? { icon: 'add', ...addButton } : undefined}
       items={vendors}
       renderItem={renderVendor}
       listHeader={
@@ -66,7 +67,7 @@ export function VendorsScreen(): ReactNode {
           <EmptyState
             message="No vendors yet"
             detail="Keep the funeral home, the florist and anyone else you need to call in one place."
-            button={{ label: 'Add a vendor', onPress: handleAdd }}
+            button={addButton}
           />
         )
       }

@@ -4,11 +4,13 @@ import type { Expense } from '@/lib/types/expense';
 import { UserFacingError } from '@/lib/UserFacingError';
 import { saveExpenseRows } from '@/storage/expenseEdits';
 import { deleteExpenseRow } from '@/storage/expenses';
+import { mergeExpenses } from '@/storage/mergeExpenses';
 
 import { commitWithFiles, type FileStaging } from '../files/commitWithFiles';
 import { deletePrivateFiles } from '../files/deleteFiles';
 import type { ServiceContext } from '../ServiceContext';
 import { writeToPlan } from '../writeToPlan';
+import { preserveReceipts } from './preserveReceipts';
 
 /** Returns the private path of `receipt`, after copying it there if it was just picked. */
 async function stageReceipt(
@@ -26,22 +28,30 @@ async function stageReceipt(
   return staging.copyFile('receipts', receipt);
 }
 
-/** Adds an expense, or updates `savedExpense` and deletes a receipt file that it no longer uses. */
+/**
+ * Adds an expense, or updates `savedExpense` and deletes a receipt file that it no longer uses.
+ * With `mergeTargetId`, the result is merged into that expense in the same transaction.
+ */
 export async function saveExpense(
   context: ServiceContext,
   planId: string,
   { columns, payments, receipt }: ExpenseDetails,
   savedExpense?: Expense,
+  mergeTargetId?: string,
 ): Promise<void> {
   await commitWithFiles(context, async (staging) => {
     const receiptPath = receipt && (await stageReceipt(context, staging, receipt));
-    writeToPlan(context, planId, (writeContext) =>
-      saveExpenseRows(writeContext, {
+    writeToPlan(context, planId, (writeContext) => {
+      const expenseId = saveExpenseRows(writeContext, {
         expenseId: savedExpense?.id ?? null,
         columns: { ...columns, receiptPath },
         payments,
-      }),
-    );
+      });
+      if (mergeTargetId === undefined) return;
+      preserveReceipts(writeContext, context.platform.files, () =>
+        mergeExpenses(writeContext, [expenseId], mergeTargetId),
+      );
+    });
   });
   if (savedExpense && receipt?.status !== 'stored') {
     await deletePrivateFiles(context, [savedExpense.receiptPath]);
