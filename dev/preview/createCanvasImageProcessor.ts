@@ -1,12 +1,13 @@
 import type { InMemoryFileStore } from '@dev/fakes/createInMemoryFileStore';
 
+import { getImageScale } from '@/lib/files/getImageScale';
 import type { ImageProcessor } from '@/platform/media';
 
 export function createCanvasImageProcessor(files: InMemoryFileStore): ImageProcessor {
   return {
-    async encodeJpeg(sourceUri, { maxLongEdge, quality }) {
+    async encodeJpeg(sourceUri, { quality, ...sizeLimits }) {
       const image = await createImageBitmap(new Blob([files.readBytes(sourceUri)]));
-      const scale = Math.min(maxLongEdge / Math.max(image.width, image.height), 1);
+      const scale = getImageScale(image, sizeLimits);
       const width = Math.max(Math.round(image.width * scale), 1);
       const height = Math.max(Math.round(image.height * scale), 1);
 

@@ -1,3 +1,5 @@
+import type { ImageSizeLimits } from '@/lib/files/getImageScale';
+
 /** A temporary copy that a picker made. The caller deletes it. */
 export type PickedFile = {
   uri: string;
@@ -19,9 +21,7 @@ export type Pickers = {
   getPendingPhotos(): Promise<PickedFile[]>;
 };
 
-export type JpegOptions = {
-  /** The limit in pixels for the long edge. A smaller image is never enlarged. */
-  maxLongEdge: number;
+export type JpegOptions = ImageSizeLimits & {
   /** From 0 to 1. */
   quality: number;
 };

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useDialogs } from '@/hooks/useDialogs';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -8,10 +9,13 @@ import { UserFacingError } from '@/lib/UserFacingError';
 import type { PickedFile, Pickers, PickResult } from '@/platform/media';
 import { deletePickerDraft, type PickerDraft, savePickerDraft } from '@/storage/pickerDrafts';
 
+/** Android 9 (API level 28) and earlier also need the storage permission to take a photo. */
+const CAMERA_PERMISSION_NAMES =
+  Platform.OS === 'android' && Platform.Version <= 28 ? 'camera and storage' : 'camera';
+
 const CAMERA_DENIAL = {
   title: 'Camera access is off',
-  message:
-    'Rosemary uses the camera only to photograph your papers and receipts. To take a photo, allow camera access in Settings.',
+  message: `Rosemary uses the camera only to photograph your papers and receipts. To take a photo, allow ${CAMERA_PERMISSION_NAMES} access in Settings.`,
 };
 
 const PHOTOS_DENIAL = {
@@ -68,6 +72,14 @@ export function useFilePicker(
     if (opensSettings) await linking.openAppSettings();
   }
 
+  function deleteDraft(): void {
+    try {
+      runWrite(({ database }) => deletePickerDraft(database));
+    } catch {
+      // A photo that fills the disk must still reach the caller. The next launch deletes the draft.
+    }
+  }
+
   async function pickWithDraft(source: FileSource, options: PickOptions): Promise<PickResult> {
     const { allowsMultiple = false, formState = null } = options;
     runWrite((context) => savePickerDraft(context, { purpose, formState }));
@@ -76,7 +88,7 @@ export function useFilePicker(
       return await launchPicker(pickers, source, allowsMultiple);
     } finally {
       isPickerOpenRef.current = false;
-      runWrite(({ database }) => deletePickerDraft(database));
+      deleteDraft();
     }
   }
 

@@ -43,8 +43,7 @@ const KNOWN_TYPES: FileType[] = [
   },
 ];
 
-/** Drawings and scans, which would lose their transparency, frames or pages as a JPEG. */
-const GRAPHIC_MIME_TYPES = [PNG_TYPE.mimeType, 'image/gif', 'image/svg+xml', 'image/tiff'];
+const PHOTO_MIME_TYPES = [JPEG_TYPE.mimeType, HEIC_TYPE.mimeType, WEBP_TYPE.mimeType];
 const DISPLAYABLE_IMAGE_MIME_TYPES = [JPEG_TYPE.mimeType, PNG_TYPE.mimeType, 'image/gif'];
 
 /** Returns the lowercase extension of `fileName` without its dot, or '' when it has none. */
@@ -80,9 +79,9 @@ export function detectFileType(
   );
 }
 
-/** True for JPEG, HEIC, raw and any other format in which a camera may record a location. */
+/** True for the formats in which phones save photos, which can record a location. */
 export function isPhotoType(mimeType: string): boolean {
-  return mimeType.startsWith('image/') && !GRAPHIC_MIME_TYPES.includes(mimeType);
+  return PHOTO_MIME_TYPES.includes(mimeType);
 }
 
 /** The app itself displays an `image` or a `pdf`. Any `other` file needs the system viewer. */

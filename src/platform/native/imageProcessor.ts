@@ -1,17 +1,21 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
+import { getImageScale } from '@/lib/files/getImageScale';
+
 import type { ImageProcessor } from '../media';
 
 export const imageProcessor: ImageProcessor = {
-  async encodeJpeg(sourceUri, { maxLongEdge, quality }) {
+  async encodeJpeg(sourceUri, { quality, ...sizeLimits }) {
     const context = ImageManipulator.manipulate(sourceUri);
     let image: ImageRef | undefined;
     try {
       // Only a rendered image has its upright dimensions.
       image = await context.renderAsync();
       const { width, height } = image;
-      if (Math.max(width, height) > maxLongEdge) {
-        context.resize(width >= height ? { width: maxLongEdge } : { height: maxLongEdge });
+      const scale = getImageScale(image, sizeLimits);
+      if (scale < 1) {
+        const longEdge = Math.round(Math.max(width, height) * scale);
+        context.resize(width >= height ? { width: longEdge } : { height: longEdge });
         const resizedImage = await context.renderAsync();
         image.release();
         image = resizedImage;

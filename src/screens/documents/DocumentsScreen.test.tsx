@@ -134,6 +134,17 @@ describe('adding', () => {
     expect(context.platform.linking.openedUrls).toEqual(['app-settings:']);
   });
 
+  test('keeps the photo when the picker draft cannot be deleted', async () => {
+    const context = await openDocuments();
+    context.platform.sqlite.run(
+      "CREATE TRIGGER fail_delete BEFORE DELETE ON picker_drafts BEGIN SELECT RAISE(ABORT, 'injected'); END",
+    );
+
+    await addDocuments(context, [createPhotoFile()], 'Camera');
+
+    expect(readRows(context, 'documents')).toHaveLength(1);
+  });
+
   test('explains a picker failure and keeps no draft', async () => {
     const context = await openDocuments();
     jest.spyOn(context.platform.pickers, 'pickFiles').mockRejectedValue(new Error('read failed'));

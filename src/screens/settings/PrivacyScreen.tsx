@@ -35,7 +35,8 @@ const SECTIONS: { icon: IconName; title: string; paragraphs: string[] }[] = [
     icon: 'camera-outline',
     title: 'Camera and photos',
     paragraphs: [
-      'Rosemary sees only the photos and files you choose. It removes the location from pictures you add with the camera or from your photo library.',
+      'Rosemary sees only the photos and files you choose. It keeps its own copy of each photo, without the location, and makes very large ones smaller. Your original is not changed.',
+      'PDFs, raw camera files and other files that you add from Files are kept exactly as they are, with any location they hold.',
     ],
   },
   {

@@ -3,6 +3,8 @@ import { createPdfFile, createPhotoFile, PLAN_ID } from '@tests/support/factorie
 import { failWrites } from '@tests/support/failWrites';
 import { pickFile } from '@tests/support/pickFile';
 
+import { getImageScale } from '@/lib/files/getImageScale';
+
 import { importDocuments } from './importDocuments';
 
 let context;
@@ -63,6 +65,26 @@ test('stores a photo with a thumbnail', async () => {
 
   const [{ localPath, thumbnailPath }] = readRows(context, 'documents');
   expect(files.listPrivatePaths()).toEqual([localPath, thumbnailPath]);
+});
+
+test.each([
+  ['a scrolling screenshot', { width: 1080, height: 11_000 }, 1],
+  ['a 12-megapixel photo', { width: 4032, height: 3024 }, 1],
+  ['a 50-megapixel photo', { width: 8192, height: 6144 }, 0.5],
+])('scales %s of %j by %d', async (_description, size, expectedScale) => {
+  await pickAndImport([createPhotoFile()], 'library');
+
+  const [sizeLimits] = context.platform.images.requestedOptions;
+  expect(getImageScale(size, sizeLimits)).toBe(expectedScale);
+});
+
+test('stores an image format that the phone cannot decode unchanged', async () => {
+  const bytes = Uint8Array.of(1, 2, 3);
+
+  await pickAndImport([{ name: 'Deed.djvu', mimeType: 'image/vnd.djvu', bytes }]);
+
+  const [{ localPath }] = readRows(context, 'documents');
+  expect(files.readBytes(files.getPrivateUri(localPath))).toEqual(bytes);
 });
 
 test('numbers the photos of a batch', async () => {

@@ -16,8 +16,8 @@ import type { ServiceContext } from '../ServiceContext';
 import { writeToPlan } from '../writeToPlan';
 import { stageThumbnail } from './stageThumbnail';
 
-/** Keeps every pixel of a 12-megapixel photo, and about 370 dpi of a US Letter page. */
-const MAX_LONG_EDGE = 4096;
+/** Leaves a scrolling screenshot readable. The limit on the pixel count reduces ordinary photos. */
+const MAX_LONG_EDGE = 16_384;
 
 /** `fileNumber` counts from 1. */
 export type ImportProgress = { fileNumber: number; fileCount: number };

@@ -20,6 +20,8 @@ import { copyPngWithoutMetadata } from './copyPngWithoutMetadata';
 import { deleteTemporaryFile } from './deleteFiles';
 
 const JPEG_QUALITY = 0.85;
+/** Keeps every pixel of a 12-megapixel photo, and about 370 dpi of a US Letter page. */
+const MAX_PIXEL_COUNT = 4096 * 3072;
 
 /** A checked file in the cache. The caller deletes it with `deleteTemporaryFile`. */
 export type PreparedFile = FileType & { uri: string; sizeBytes: number };
@@ -51,7 +53,11 @@ async function convertToJpeg(
   maxLongEdge: number,
 ): Promise<ConvertedFile> {
   try {
-    const uri = await platform.images.encodeJpeg(file.uri, { maxLongEdge, quality: JPEG_QUALITY });
+    const uri = await platform.images.encodeJpeg(file.uri, {
+      maxLongEdge,
+      maxPixelCount: MAX_PIXEL_COUNT,
+      quality: JPEG_QUALITY,
+    });
     return { ...JPEG_TYPE, uri };
   } catch {
     throw createUnreadableImageError(file.name);
@@ -74,7 +80,7 @@ async function removePngMetadata(
 }
 
 /** Checks `file` and the result of `convertFile`. Only the returned file remains in the cache. */
-async function convertAndCheck(
+async function convertAndValidateFile(
   context: ServiceContext,
   file: PickedFile,
   convertFile: () => Promise<ConvertedFile>,
@@ -103,19 +109,19 @@ export function preparePhoto(
   photo: PickedFile,
   maxLongEdge: number,
 ): Promise<PreparedFile> {
-  return convertAndCheck(context, photo, () => convertToJpeg(context, photo, maxLongEdge));
+  return convertAndValidateFile(context, photo, () => convertToJpeg(context, photo, maxLongEdge));
 }
 
 /**
  * Like `preparePhoto`, for a `file` of any type. A PNG only loses its metadata, because JPEG would
- * turn a transparent background black. Files that are not images keep their bytes.
+ * turn a transparent background black. A file that is neither a photo nor a PNG keeps its bytes.
  */
 export function prepareFile(
   context: ServiceContext,
   file: PickedFile,
   maxLongEdge: number,
 ): Promise<PreparedFile> {
-  return convertAndCheck(context, file, async () => {
+  return convertAndValidateFile(context, file, async () => {
     const fileType = await readFileType(context, file);
     if (isPhotoType(fileType.mimeType)) return convertToJpeg(context, file, maxLongEdge);
     if (fileType.mimeType === PNG_TYPE.mimeType) return removePngMetadata(context, file);
