@@ -1,5 +1,5 @@
 export type NetworkMonitor = {
-  /** Resolves true only when the device is known to have no connection. */
+  /** Resolves true only when the device is known to have no connection. Never rejects. */
   isOffline(): Promise<boolean>;
   /** Calls `listener` when a connection returns. Returns the function that unsubscribes. */
   addReconnectListener(listener: () => void): () => void;

@@ -14,7 +14,6 @@ const STEP_METHODS = {
   images: { async: ['encodeJpeg'] },
   printing: { async: ['renderPdf'] },
   sharing: { async: ['shareFile'] },
-  network: { async: ['isOffline'] },
   http: { async: ['uploadFile', 'sendDelete', 'receiveReply'] },
 };
 

@@ -32,19 +32,16 @@ export type ShareClient = {
 };
 
 export function createShareClient({ baseUrl, http, network }: ShareClientOptions): ShareClient {
-  /** Runs `send` unless the device is offline, and turns a network error into a failure. */
-  async function sendIfOnline<Result>(send: () => Promise<Result>): Promise<Result | ShareFailure> {
-    if (await isOffline()) return { ok: false, reason: 'offline' };
+  /** Runs `sendRequest` unless the device is offline, and turns a network error into a failure. */
+  async function sendRequestIfOnline<Result>(
+    sendRequest: () => Promise<Result>,
+  ): Promise<Result | ShareFailure> {
+    if (await network.isOffline()) return { ok: false, reason: 'offline' };
     try {
-      return await send();
+      return await sendRequest();
     } catch {
-      return { ok: false, reason: (await isOffline()) ? 'offline' : 'unreachable' };
+      return { ok: false, reason: (await network.isOffline()) ? 'offline' : 'unreachable' };
     }
-  }
-
-  /** An unreadable network state counts as online, so that the request itself decides. */
-  function isOffline(): Promise<boolean> {
-    return network.isOffline().catch(() => false);
   }
 
   async function deleteShare(remotePath: string): Promise<DeleteResult> {
@@ -55,7 +52,7 @@ export function createShareClient({ baseUrl, http, network }: ShareClientOptions
       return parseDeleteReply(await http.sendDelete(url, timer.signal));
     }
 
-    return timer.raceRequest(sendIfOnline(sendDelete));
+    return timer.raceRequest(sendRequestIfOnline(sendDelete));
   }
 
   async function uploadFile({
@@ -84,13 +81,13 @@ export function createShareClient({ baseUrl, http, network }: ShareClientOptions
         signal: timer.signal,
         onProgress: handleProgress,
       });
-      const result = parseUploadReply(response);
+      const result = parseUploadReply(response, baseUrl);
       // The transport ignored the abort. No caller learns of this share, so none could revoke it.
       if (result.ok && timer.signal.aborted) await deleteShare(result.share.remotePath);
       return result;
     }
 
-    return timer.raceRequest(sendIfOnline(sendUpload));
+    return timer.raceRequest(sendRequestIfOnline(sendUpload));
   }
 
   return { uploadFile, deleteShare };

@@ -22,16 +22,17 @@ export type ShareFailureReason =
   | 'server_error'
   /** Any other status that is not a success. */
   | 'refused'
-  /** A success status whose body is not a share. */
+  /** A success status whose body is not a usable share. */
   | 'malformed_reply';
 
 export type ShareFailure = { ok: false; reason: ShareFailureReason };
 export type UploadResult = { ok: true; share: RemoteShare } | ShareFailure;
 export type DeleteResult = { ok: true } | ShareFailure;
 
+const jsonSchema = v.pipe(v.string(), v.parseJson());
+
 const uploadReplySchema = v.pipe(
-  v.string(),
-  v.parseJson(),
+  jsonSchema,
   v.object({
     // A URL parser resolves dot segments, escaped or not, so they could never be deleted.
     remotePath: v.pipe(v.string(), v.notValues(['', '.', '..'])),
@@ -49,6 +50,10 @@ function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;
 }
 
+function isHttpsUrl(url: string): boolean {
+  return url.startsWith('https:');
+}
+
 function getFailureReason(status: number): ShareFailureReason {
   if (status === 413) return 'too_large';
   if (status === 429) return 'rate_limited';
@@ -56,16 +61,22 @@ function getFailureReason(status: number): ShareFailureReason {
   return status >= 500 ? 'server_error' : 'refused';
 }
 
-export function parseUploadReply({ status, body }: HttpResponse): UploadResult {
+/** An https `baseUrl` that returns an http link is misconfigured, and its link is refused. */
+export function parseUploadReply({ status, body }: HttpResponse, baseUrl: string): UploadResult {
   if (!isSuccessStatus(status)) return { ok: false, reason: getFailureReason(status) };
   const reply = v.safeParse(uploadReplySchema, body);
-  return reply.success
-    ? { ok: true, share: reply.output }
-    : { ok: false, reason: 'malformed_reply' };
+  if (!reply.success || (isHttpsUrl(baseUrl) && !isHttpsUrl(reply.output.url))) {
+    return { ok: false, reason: 'malformed_reply' };
+  }
+  return { ok: true, share: reply.output };
 }
 
-/** Status 404 is a success: the file is already gone. */
-export function parseDeleteReply({ status }: HttpResponse): DeleteResult {
-  if (isSuccessStatus(status) || status === 404) return { ok: true };
+/**
+ * A 404 whose `body` is empty or JSON is a success: the file is already gone. A text or HTML page
+ * comes from a proxy or a captive portal, so the server may still hold the file.
+ */
+export function parseDeleteReply({ status, body }: HttpResponse): DeleteResult {
+  const isAlreadyDeleted = status === 404 && (body.trim() === '' || v.is(jsonSchema, body));
+  if (isSuccessStatus(status) || isAlreadyDeleted) return { ok: true };
   return { ok: false, reason: getFailureReason(status) };
 }
