@@ -1,12 +1,12 @@
 import { readRows } from '@tests/support/createTestContext';
-import { createPlan } from '@tests/support/factories';
+import { createDocument, createPlan } from '@tests/support/factories';
 import { createShareContext } from '@tests/support/shareLinkContext';
 import { createStore } from 'jotai';
 
 import { activatePlan } from '@/storage/plans';
 
 import { openDatabaseAtom, serviceContextAtom } from './database';
-import { uploadDocumentAtom } from './shareLinks';
+import { cancelUploadsAtom, uploadDocumentAtom } from './shareLinks';
 
 async function openStore(context) {
   const store = createStore();
@@ -38,4 +38,14 @@ test('records the link when the active plan changes during the upload', async ()
   expect(readRows(context, 'shareLinks')).toMatchObject([
     { documentId: context.document.id, status: 'active' },
   ]);
+});
+
+test('cancels only the uploads that match', async () => {
+  const documents = [createDocument(), createDocument()];
+  const store = await openStore(await createShareContext({ documents }));
+  const pendingResults = documents.map((document) => store.set(uploadDocumentAtom, document));
+
+  store.set(cancelUploadsAtom, ({ id }) => id === documents[0].id);
+
+  expect(await Promise.all(pendingResults)).toMatchObject([{ reason: 'cancelled' }, { ok: true }]);
 });

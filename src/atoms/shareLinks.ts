@@ -17,7 +17,7 @@ import { serviceContextAtom } from './database';
 import { createPlanQueryAtom } from './plan';
 
 export type Upload =
-  | { status: 'running'; sentFraction: number; cancel(): void }
+  | { status: 'running'; document: StoredDocument; sentFraction: number; cancel(): void }
   | { status: 'failed'; message: LinkFailureMessage };
 
 const activeShareLinksAtom = createPlanQueryAtom(
@@ -53,7 +53,7 @@ export const uploadDocumentAtom = atom(null, async (get, set, document: StoredDo
   }
 
   function setProgress(sentFraction: number): void {
-    setUpload({ status: 'running', sentFraction, cancel: () => controller.abort() });
+    setUpload({ status: 'running', document, sentFraction, cancel: () => controller.abort() });
   }
 
   setProgress(0);
@@ -68,6 +68,16 @@ export const uploadDocumentAtom = atom(null, async (get, set, document: StoredDo
     setUpload(message && { status: 'failed', message });
   }
 });
+
+/** Cancels the running upload of each document for which `shouldCancel` returns true. */
+export const cancelUploadsAtom = atom(
+  null,
+  (get, _set, shouldCancel: (document: StoredDocument) => boolean) => {
+    for (const upload of Object.values(get(uploadsByDocumentIdAtom))) {
+      if (upload?.status === 'running' && shouldCancel(upload.document)) upload.cancel();
+    }
+  },
+);
 
 export const dismissUploadFailureAtom = atom(null, (get, set, documentId: string) => {
   const uploads = get(uploadsByDocumentIdAtom);

@@ -132,7 +132,7 @@ test('deleting a plan removes only its files', async () => {
   expect(context.platform.files.listPrivatePaths()).toEqual([documents[0].localPath]);
 });
 
-test('deleting a plan with no server in reach says that its link still works', async () => {
+test('deleting a plan with no server in reach says that its link may still work', async () => {
   const documents = [PLAN_ID, secondPlan.id].map((planId) => createDocument({ planId }));
   const shareLinks = documents.map((document) => createShareLink(document));
   const context = await launchApp({ plans, documents, shareLinks });
@@ -142,5 +142,5 @@ test('deleting a plan with no server in reach says that its link still works', a
   expect(readRows(context, 'revokeQueue')).toMatchObject([
     { remotePath: shareLinks[1].remotePath },
   ]);
-  expect(screen.getByText('1 share link still works')).toBeVisible();
+  expect(screen.getByText('1 share link may still work')).toBeVisible();
 });

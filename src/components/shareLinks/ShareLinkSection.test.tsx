@@ -8,6 +8,11 @@ import {
   shareDocument,
 } from '@tests/support/shareLinkContext';
 import { press } from '@tests/support/userActions';
+import { AppState } from 'react-native';
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 async function launchWithSwitches(switches = {}) {
   const context = await createShareContext();
@@ -90,6 +95,18 @@ test('records a link that finishes off screen and leaves the clipboard unchanged
 
   await waitForText(/^Your link is ready/);
   expect(readRows(context, 'shareLinks')).toMatchObject([{ status: 'active' }]);
+  expect(context.platform.clipboard.text).toBeNull();
+});
+
+test('leaves the clipboard unchanged when the upload finishes in the background', async () => {
+  const context = await launchWithSwitches();
+  const upload = deferUploadReply(context);
+  await press('Create link');
+  AppState.currentState = 'background';
+
+  upload.releaseReply();
+  await waitForText('Revoke link');
+
   expect(context.platform.clipboard.text).toBeNull();
 });
 

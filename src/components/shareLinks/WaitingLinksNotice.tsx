@@ -6,15 +6,11 @@ import { formatCount } from '@/lib/text/formatCount';
 
 import { RevokeRetryNotice } from './RevokeRetryNotice';
 
-/** Says how many links are in the revoke queue, including those whose document is gone. */
+/** Counts the links in the revoke queue, including expired ones and those with no document. */
 export function WaitingLinksNotice(): ReactNode {
   const linkCount = useAtomValue(queuedRemotePathsAtom).length;
 
   if (linkCount === 0) return null;
 
-  return (
-    <RevokeRetryNotice
-      title={formatCount(linkCount, 'share link still works', 'share links still work')}
-    />
-  );
+  return <RevokeRetryNotice title={`${formatCount(linkCount, 'share link')} may still work`} />;
 }

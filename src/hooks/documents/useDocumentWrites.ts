@@ -1,3 +1,6 @@
+import { useSetAtom } from 'jotai';
+
+import { cancelUploadsAtom } from '@/atoms/shareLinks';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useToast } from '@/hooks/useToast';
 import { useWrite } from '@/hooks/useWrite';
@@ -13,6 +16,7 @@ type DocumentWrites = {
 
 export function useDocumentWrites(): DocumentWrites {
   const serviceContext = useServiceContext();
+  const cancelUploads = useSetAtom(cancelUploadsAtom);
   const runWrite = useWrite();
   const showToast = useToast();
 
@@ -21,6 +25,7 @@ export function useDocumentWrites(): DocumentWrites {
       runWrite((context) => editDocument(context, documentId, details));
     },
     async deleteDocument(document) {
+      cancelUploads(({ id }) => id === document.id);
       await deleteDocument(serviceContext, document);
       showToast('Document deleted');
     },

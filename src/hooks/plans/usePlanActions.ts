@@ -1,3 +1,6 @@
+import { useSetAtom } from 'jotai';
+
+import { cancelUploadsAtom } from '@/atoms/shareLinks';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useToast } from '@/hooks/useToast';
@@ -14,6 +17,7 @@ type PlanActions = {
 /** The actions on any plan, active or not. */
 export function usePlanActions(plan: Plan): PlanActions {
   const serviceContext = useServiceContext();
+  const cancelUploads = useSetAtom(cancelUploadsAtom);
   const { askConfirmation } = useDialogs();
   const showToast = useToast();
 
@@ -28,6 +32,7 @@ export function usePlanActions(plan: Plan): PlanActions {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    cancelUploads(({ planId }) => planId === plan.id);
     await deletePlan(serviceContext, plan.id);
     showToast(`Deleted “${plan.name}”`);
   }

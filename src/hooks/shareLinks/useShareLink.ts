@@ -1,5 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
 
 import { nowAtom } from '@/atoms/clock';
 import {
@@ -41,10 +42,11 @@ export function useShareLink(document: StoredDocument): DocumentShareLink {
     const result = await uploadDocument(document);
     if (result === null) return;
 
+    // On another screen or in another app, the user may have copied something else since, and
+    // would paste the link by mistake.
     if (navigation.isFocused()) {
-      if (result.ok) await copyLink(result.url);
+      if (result.ok && AppState.currentState !== 'background') await copyLink(result.url);
     } else if (result.ok) {
-      // The user may have copied something else since, and would paste the link by mistake.
       showToast('Your link is ready. Open the document to copy it.');
     } else if (result.reason !== 'cancelled') {
       showToast('Your link was not created. Open the document to try again.');

@@ -65,12 +65,12 @@ describe('with a live link', () => {
     expect(platform.dialogs.getOpenDialog().message).toContain('its share link will be revoked');
   });
 
-  test('says that the link still works until the server has revoked it', async () => {
+  test('says that the link may still work until the server has revoked it', async () => {
     const context = await launchWithOpenDocument(document, rows);
     await press('Delete document');
 
     await pressDialogButton(context, 'Delete');
 
-    expect(screen.getByText('1 share link still works')).toBeVisible();
+    expect(screen.getByText('1 share link may still work')).toBeVisible();
   });
 });

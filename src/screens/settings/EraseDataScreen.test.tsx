@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { readRows } from '@tests/support/createTestContext';
+import { createTestContext, readRows } from '@tests/support/createTestContext';
+import { createPlan } from '@tests/support/factories';
 import { failWrites } from '@tests/support/failWrites';
 import { renderApp, restartApp, waitUntil } from '@tests/support/launchApp';
 import { launchAtSettingsPage, submitErase } from '@tests/support/shareLinkActions';
@@ -22,13 +23,21 @@ test('erases nothing until the word is typed', async () => {
   expect(readRows(context, 'plans')).toHaveLength(1);
 });
 
-test('returns to first run, which counts the links that still work', async () => {
+test('says that a backup holds only one of several plans', async () => {
+  const context = await createTestContext({ plans: [createPlan(), createPlan({ id: 'plan-2' })] });
+
+  await launchAtSettingsPage(context, 'Erase all data');
+
+  expect(screen.getByText('You have 2 plans')).toBeOnTheScreen();
+});
+
+test('returns to first run, which counts the links that may still work', async () => {
   await launchOfflineWithLink();
 
   await submitErase(' erase ');
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
-  expect(screen.getByText('1 share link still works')).toBeOnTheScreen();
+  expect(screen.getByText('1 share link may still work')).toBeOnTheScreen();
 });
 
 test('a link erased offline returns 404 after a restart online', async () => {
@@ -40,7 +49,7 @@ test('a link erased offline returns 404 after a restart online', async () => {
 
   await renderApp(context.platform);
 
-  await waitUntil(() => expect(screen.queryByText('1 share link still works')).toBeNull());
+  await waitUntil(() => expect(screen.queryByText('1 share link may still work')).toBeNull());
   expect(await getUrlStatus(url)).toBe(404);
 });
 

@@ -1,6 +1,8 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { plansAtom } from '@/atoms/planList';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Notice } from '@/components/feedback/Notice';
 import { ButtonRow } from '@/components/form/ButtonRow';
@@ -16,6 +18,7 @@ import { ERASE_WORD, eraseFormSchema } from '@/lib/plans/eraseForm';
 export function EraseDataScreen(): ReactNode {
   const navigation = useAppNavigation();
   const eraseAllData = useEraseAllData();
+  const planCount = useAtomValue(plansAtom).length;
   const form = useForm({
     defaultValues: { confirmation: '' },
     resolver: createFormResolver(eraseFormSchema),
@@ -34,6 +37,13 @@ export function EraseDataScreen(): ReactNode {
       <AppText color="textSecondary">
         Backups and files that you saved or sent outside Rosemary are not erased.
       </AppText>
+      {planCount > 1 && (
+        <Notice
+          tone="warning"
+          title={`You have ${planCount} plans`}
+          detail="A backup holds only the plan that is open. To keep another, switch to it in Settings and back it up too."
+        />
+      )}
       <RowGroup>
         <ButtonRow
           icon="archive-outline"

@@ -43,7 +43,7 @@ test('lists a link revoked offline as waiting', async () => {
   await revokeLink(context, 'Revoke link, Death certificate');
 
   expect(screen.getByText('Waiting to revoke')).toBeOnTheScreen();
-  expect(screen.getByText('1 share link still works')).toBeOnTheScreen();
+  expect(screen.getByText('1 share link may still work')).toBeOnTheScreen();
 });
 
 test('lists the link of another plan without its title', async () => {
