@@ -6,7 +6,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
 import { activePlanIdAtom } from '@/atoms/plan';
-import { useEraseRecovery } from '@/hooks/plans/useEraseRecovery';
 import { useRevokeRetries } from '@/hooks/shareLinks/useRevokeRetries';
 import { useClockTicks } from '@/hooks/useClockTicks';
 import type { StackParamList } from '@/lib/types/routes';
@@ -23,7 +22,6 @@ export function RootNavigator(): ReactNode {
 
   useClockTicks();
   useRevokeRetries();
-  useEraseRecovery();
 
   const routes = planId === null ? FIRST_RUN_ROUTES : PLAN_ROUTES;
 

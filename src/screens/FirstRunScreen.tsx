@@ -10,6 +10,7 @@ import { NewPlanFields } from '@/components/plans/NewPlanFields';
 import { WaitingLinksNotice } from '@/components/shareLinks/WaitingLinksNotice';
 import { SprigMark } from '@/components/SprigMark';
 import { AppText } from '@/components/text/AppText';
+import { useLaunchFileRecovery } from '@/hooks/files/useLaunchFileRecovery';
 import { useStartPlan } from '@/hooks/plans/useStartPlan';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -24,6 +25,9 @@ export function FirstRunScreen(): ReactNode {
     defaultValues: EMPTY_NEW_PLAN,
     resolver: createFormResolver(createNewPlanSchema(today)),
   });
+
+  // Finishes an erase that ended before its files were deleted.
+  useLaunchFileRecovery();
 
   const handleContinue = useAction('Your plan could not be started', form.handleSubmit(startPlan));
 

@@ -12,8 +12,9 @@ function subtractPaths(paths, excludedPaths) {
 }
 
 /**
- * The server chooses `remotePath`, so the app cannot revoke an upload after a lost reply, or after
- * a crash before the commit. No one has that upload's URL, and the server deletes it at expiry.
+ * Exempts an upload whose reply was lost, or not committed before a crash. That reply held the only
+ * copy of the URL, from which the file's encryption key is derived, so nobody can read the file. It
+ * also held `remotePath`, so the app cannot revoke the file; the server deletes it at expiry.
  */
 function listForgottenRemotePaths({
   serverRemotePaths,
@@ -22,9 +23,9 @@ function listForgottenRemotePaths({
   isCrash,
   stepName,
 }) {
-  const isReplyUnhandled = error !== null && (isCrash || stepName === 'receiveReply');
-  const exemptPaths = isReplyUnhandled ? [UPLOAD_REMOTE_PATH] : [];
-  return subtractPaths(serverRemotePaths, [...activeRemotePaths, ...exemptPaths]);
+  const isUrlLost = error !== null && (isCrash || stepName === 'receiveReply');
+  const unreadablePaths = isUrlLost ? [UPLOAD_REMOTE_PATH] : [];
+  return subtractPaths(serverRemotePaths, [...activeRemotePaths, ...unreadablePaths]);
 }
 
 describe.each(Object.keys(OPERATIONS))(
@@ -65,7 +66,7 @@ describe.each(Object.keys(OPERATIONS))(
       ).toEqual([]);
     });
 
-    test('forgets no live link, except an upload whose reply it never handled', () => {
+    test('forgets no upload, except one that is unreadable because its URL was lost', () => {
       expect(listViolations(listForgottenRemotePaths)).toEqual([]);
     });
   },

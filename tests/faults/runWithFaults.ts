@@ -7,11 +7,9 @@ import { createTestPlatform } from '@tests/support/createTestPlatform';
 import { createPhotoFile } from '@tests/support/factories';
 
 import { recoverFilesAtLaunch } from '@/services/files/recoverFilesAtLaunch';
-import { resumeInterruptedErase } from '@/services/plans/eraseAllData';
 import { openServiceContext } from '@/services/ServiceContext';
 import { processRevokeQueue } from '@/services/shareLinks/processRevokeQueue';
 import { listUsedFilePaths } from '@/storage/filePaths';
-import { findActivePlan } from '@/storage/plans';
 import { TABLE_NAMES } from '@/storage/tables';
 
 import { createInMemoryTransport } from './createInMemoryTransport';
@@ -44,8 +42,7 @@ async function restartServices(platform) {
   // A crash discards an open transaction. The savepoint makes ROLLBACK legal when there is none.
   platform.sqlite.run('SAVEPOINT restart; ROLLBACK');
   const context = await openServiceContext(platform, () => undefined);
-  if (findActivePlan(context.database)) await recoverFilesAtLaunch(context);
-  await resumeInterruptedErase(context);
+  await recoverFilesAtLaunch(context);
   await processRevokeQueue(context);
   await waitForBackgroundWork();
   return context;

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { MISSING_FILE_MESSAGE } from '@/lib/files/missingFileMessage';
 
 export function MissingFileState(): ReactNode {
-  return (
-    <EmptyState
-      message="This file is no longer on this phone"
-      detail="You can add it again, or restore a backup that holds it."
-    />
-  );
+  return <EmptyState message={MISSING_FILE_MESSAGE.title} detail={MISSING_FILE_MESSAGE.detail} />;
 }

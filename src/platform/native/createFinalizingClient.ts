@@ -16,7 +16,7 @@ type BufferedResult = Pick<
  * native memory, and `run` and `get` stop at the first row, which blocks a later COMMIT or VACUUM.
  */
 export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
-  function executeAndFinalize(
+  function runStatement(
     source: string,
     executeStatement: (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>,
   ): BufferedResult {
@@ -38,9 +38,9 @@ export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDataba
   return {
     prepareSync: (source: string) => ({
       executeSync: (params: SQLiteBindParams) =>
-        executeAndFinalize(source, (statement) => statement.executeSync(params)),
+        runStatement(source, (statement) => statement.executeSync(params)),
       executeForRawResultSync: (params: SQLiteBindParams) =>
-        executeAndFinalize(source, (statement) => statement.executeForRawResultSync(params)),
+        runStatement(source, (statement) => statement.executeForRawResultSync(params)),
     }),
   } as SQLiteDatabase;
 }

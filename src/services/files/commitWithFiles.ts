@@ -15,12 +15,12 @@ export type FileStaging = {
 };
 
 /**
- * Runs `stageAndCommit`, which stages files and then, as its last step, runs one transaction.
+ * Runs `stageAndCommitFiles`, which stages files and then, as its last step, runs one transaction.
  * If it fails, the staged files are deleted, so no row lacks its file and no file lacks its row.
  */
 export async function commitWithFiles<Result>(
   context: ServiceContext,
-  stageAndCommit: (staging: FileStaging) => Promise<Result>,
+  stageAndCommitFiles: (staging: FileStaging) => Promise<Result>,
 ): Promise<Result> {
   const { files, generateId } = context.platform;
   const stagedPaths: string[] = [];
@@ -44,7 +44,7 @@ export async function commitWithFiles<Result>(
   }
 
   try {
-    return await stageAndCommit(staging).finally(releasePaths);
+    return await stageAndCommitFiles(staging).finally(releasePaths);
   } catch (error) {
     // The rows decide what is deleted, because `error` may have been thrown after the commit.
     await deleteUnusedFiles(context).catch(() => undefined);

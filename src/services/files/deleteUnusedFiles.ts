@@ -18,3 +18,12 @@ export async function deleteUnusedFiles({ platform, database }: ServiceContext):
 
   await Promise.all(unusedPaths.map((path) => files.deleteFile(files.getPrivateUri(path))));
 }
+
+/** Never rejects. Resolves false when a file could not be deleted; the next launch tries again. */
+export async function deleteUnusedAndCachedFiles(context: ServiceContext): Promise<boolean> {
+  const deletions = await Promise.allSettled([
+    deleteUnusedFiles(context),
+    context.platform.files.clearCache(),
+  ]);
+  return deletions.every(({ status }) => status === 'fulfilled');
+}

@@ -1,4 +1,5 @@
 import { getExtension } from '@/lib/files/fileTypes';
+import { MISSING_FILE_MESSAGE } from '@/lib/files/missingFileMessage';
 import { toSafeFileName } from '@/lib/text/toSafeFileName';
 import { UserFacingError } from '@/lib/UserFacingError';
 
@@ -7,20 +8,25 @@ import type { ServiceContext } from '../ServiceContext';
 /** A copy of the file is named after `title` and keeps the extension of `uri`. */
 export type TitledFile = { title: string; uri: string; mimeType: string };
 
-/** The copy remains until the next launch, because the receiving app may read it at any time. */
+/** Returns the cache directory for the named copies of the file at `pathOrUri`. */
+export function getNamedCopyDirectory(pathOrUri: string): string {
+  return `shared/${pathOrUri.split('/').pop()}`;
+}
+
+/**
+ * The receiving app may read the copy at any time, so it remains until the next launch or until its
+ * original is deleted.
+ */
 async function createNamedCopy(
-  { platform }: ServiceContext,
+  { platform: { files } }: ServiceContext,
   { title, uri }: TitledFile,
 ): Promise<string> {
-  const { files, generateId } = platform;
   if (files.getSizeBytes(uri) === null) {
-    throw new UserFacingError(
-      `The file for “${title}” is no longer on this phone. Add it again, or restore a backup.`,
-    );
+    throw new UserFacingError(`${MISSING_FILE_MESSAGE.title}. ${MISSING_FILE_MESSAGE.detail}`);
   }
 
   const fileName = toSafeFileName(title, getExtension(uri));
-  const copyUri = files.getCacheUri(`shared/${generateId()}/${fileName}`);
+  const copyUri = files.getCacheUri(`${getNamedCopyDirectory(uri)}/${fileName}`);
   await files.copyFile(uri, copyUri);
   return copyUri;
 }

@@ -1,6 +1,6 @@
 import { erasePlanRows } from '@/storage/eraseRows';
 
-import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
+import { deleteUnusedAndCachedFiles } from '../files/deleteUnusedFiles';
 import type { ServiceContext } from '../ServiceContext';
 import { processRevokeQueue } from '../shareLinks/processRevokeQueue';
 import { writeToPlan } from '../writeToPlan';
@@ -11,7 +11,7 @@ import { writeToPlan } from '../writeToPlan';
  */
 export async function deletePlan(context: ServiceContext, planId: string): Promise<void> {
   writeToPlan(context, planId, erasePlanRows);
-  // The clean-up at the next launch removes a file that could not be deleted.
-  await deleteUnusedFiles(context).catch(() => undefined);
+  // The cache can hold the plan's backup, exports and named copies.
+  await deleteUnusedAndCachedFiles(context);
   void processRevokeQueue(context);
 }

@@ -1,29 +1,19 @@
 import { UserFacingError } from '@/lib/UserFacingError';
 import { eraseAllRows, vacuumDatabase } from '@/storage/eraseRows';
-import { findActivePlan } from '@/storage/plans';
 
-import { deleteUnusedFiles } from '../files/deleteUnusedFiles';
+import { deleteUnusedAndCachedFiles } from '../files/deleteUnusedFiles';
 import type { ServiceContext } from '../ServiceContext';
 import { processRevokeQueue } from '../shareLinks/processRevokeQueue';
 
 const INCOMPLETE_ERASE_MESSAGE =
   'Your plans are gone, but some files could not be cleared. Close Rosemary and open it again to finish.';
 
-/** Never rejects. Resolves false when a file could not be deleted. */
-async function deleteRemainingFiles(context: ServiceContext): Promise<boolean> {
-  const deletions = await Promise.allSettled([
-    deleteUnusedFiles(context),
-    context.platform.files.clearCache(),
-  ]);
-  return deletions.every(({ status }) => status === 'fulfilled');
-}
-
 /** Deletes every plan, file and cache, and starts revoking every link. */
 export async function eraseAllData(context: ServiceContext): Promise<void> {
   const now = context.platform.clock.getNow().toISOString();
   context.runTransaction((database) => eraseAllRows(database, now));
 
-  const areFilesDeleted = await deleteRemainingFiles(context);
+  const areFilesDeleted = await deleteUnusedAndCachedFiles(context);
   void processRevokeQueue(context);
   try {
     vacuumDatabase(context.database);
@@ -32,9 +22,4 @@ export async function eraseAllData(context: ServiceContext): Promise<void> {
   }
 
   if (!areFilesDeleted) throw new UserFacingError(INCOMPLETE_ERASE_MESSAGE);
-}
-
-/** When no plan exists, deletes the files that a failed or interrupted erase left behind. */
-export async function resumeInterruptedErase(context: ServiceContext): Promise<void> {
-  if (findActivePlan(context.database) === null) await deleteRemainingFiles(context);
 }

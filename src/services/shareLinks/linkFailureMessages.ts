@@ -1,3 +1,5 @@
+import { MISSING_FILE_MESSAGE } from '@/lib/files/missingFileMessage';
+
 import type { LinkFailureReason } from './createShareLink';
 
 export type LinkFailureMessage = { title: string; detail: string };
@@ -41,10 +43,7 @@ export const LINK_FAILURE_MESSAGES: Record<LinkFailureReason, LinkFailureMessage
     title: 'No link came back',
     detail: 'If this Wi-Fi has a sign-in page, sign in first. Then try again.',
   },
-  missing_file: {
-    title: 'This file is no longer on your phone',
-    detail: 'Add the document again to share it.',
-  },
+  missing_file: MISSING_FILE_MESSAGE,
   write_failed: {
     title: 'The link could not be saved',
     detail: 'Check that your phone has free storage space, then try again.',
