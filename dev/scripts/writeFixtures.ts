@@ -8,7 +8,7 @@ import { getTableName } from 'drizzle-orm';
 
 import { createBackup } from '@/services/backup/createBackup';
 import { writeToPlan } from '@/services/writeToPlan';
-import { insertRestoredPlan } from '@/storage/backup/planRecords';
+import { insertRestoredPlan } from '@/storage/backup/planRows';
 import { revokeQueue, shareLinks } from '@/storage/schema';
 import { TABLES } from '@/storage/tables';
 import type { WriteContext } from '@/storage/WriteContext';

@@ -23,4 +23,9 @@ test('backup and restore', async ({ app, page }) => {
   await fileChooser.setFiles(await download.path());
   await page.getByText('The plan is restored').waitFor();
   await app.saveScreenshot('restore-finished');
+
+  await app.press('Settings');
+  await app.press('Erase all data');
+  await page.getByText('The plan is restored').waitFor({ state: 'detached' });
+  await app.saveScreenshot('erase-several-plans');
 });

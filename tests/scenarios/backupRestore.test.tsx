@@ -111,6 +111,22 @@ test('a file that is no longer on the phone is named', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/1 file could not be included.*“Will”/);
 });
 
+test('a restore names the files that the backup could not include', async () => {
+  const oldPhone = await createFullPlanContext({ text: 'Will' });
+  const { files } = oldPhone.platform;
+  await files.deleteFile(files.getPrivateUri(DOCUMENT_PATH));
+  const { bytes } = await backUpPlan(oldPhone);
+  const newPhone = await launchApp({ plans: [] });
+
+  await press('Restore from a backup');
+  await chooseBackup(newPhone, bytes);
+
+  expect(newPhone.platform.dialogs.getOpenDialog()).toMatchObject({
+    title: 'The plan is restored without 1 file',
+    message: expect.stringContaining('“Will”'),
+  });
+});
+
 test.each(['Cancel', 'Back'])('%s stops a backup, which leaves no file', async (buttonName) => {
   const { platform } = await openBackupScreen(await createLargePlanContext());
   slowDownTransfers();

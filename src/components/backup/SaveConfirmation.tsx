@@ -4,22 +4,14 @@ import { View } from 'react-native';
 import { PillButton } from '@/components/buttons/PillButton';
 import { Notice } from '@/components/feedback/Notice';
 import { AppText } from '@/components/text/AppText';
+import { formatTitleList } from '@/lib/backup/formatTitleList';
 import { formatCount } from '@/lib/text/formatCount';
-
-const MAX_LISTED_TITLE_COUNT = 5;
 
 type SaveConfirmationProps = {
   missingFileTitles: string[];
   onConfirm(): void;
   onShareAgain(): void;
 };
-
-function describeMissingFiles(titles: string[]): string {
-  const listedTitles = titles.slice(0, MAX_LISTED_TITLE_COUNT).map((title) => `“${title}”`);
-  const unlistedCount = titles.length - listedTitles.length;
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
-  return `No longer on this phone: ${listedTitles.join(', ')}${suffix}. Everything else is in the backup.`;
-}
 
 /** The share sheet does not report whether the file was saved, so the user is asked. */
 export function SaveConfirmation({
@@ -40,7 +32,7 @@ export function SaveConfirmation({
         <Notice
           tone="warning"
           title={`${formatCount(missingFileTitles.length, 'file')} could not be included`}
-          detail={describeMissingFiles(missingFileTitles)}
+          detail={`No longer on this phone: ${formatTitleList(missingFileTitles)}. Everything else is in the backup.`}
         />
       )}
       <View className="gap-3 pt-2">

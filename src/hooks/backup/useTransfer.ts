@@ -5,7 +5,7 @@ import type { TransferOptions } from '@/services/backup/createProgressTracker';
 
 export type TransferState = {
   /** From 0 to 1, or null when no transfer is running. */
-  fraction: number | null;
+  progressFraction: number | null;
   cancelTransfer(): void;
 };
 
@@ -20,7 +20,7 @@ type Transfer = TransferState & {
 export function useTransfer(): Transfer {
   const controllerRef = useRef<AbortController>(null);
 
-  const [fraction, setFraction] = useState<number | null>(null);
+  const [progressFraction, setProgressFraction] = useState<number | null>(null);
 
   const cancelTransfer = useCallback(() => controllerRef.current?.abort(), []);
 
@@ -29,16 +29,16 @@ export function useTransfer(): Transfer {
   const runTransfer: Transfer['runTransfer'] = async (transfer) => {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    setFraction(0);
+    setProgressFraction(0);
     try {
-      return await transfer({ signal, onProgress: setFraction });
+      return await transfer({ signal, onProgress: setProgressFraction });
     } catch (error) {
       if (signal.aborted) return null;
       throw error;
     } finally {
-      setFraction(null);
+      setProgressFraction(null);
     }
   };
 
-  return { fraction, cancelTransfer, runTransfer };
+  return { progressFraction, cancelTransfer, runTransfer };
 }

@@ -37,12 +37,12 @@ export function mapAttachmentPaths(
   return { ...records, documents, expenses };
 }
 
-/** Returns a path such as `documents/001 Will.pdf`. `number` is unique within the directory. */
+/** Returns a path such as `documents/001 Will.pdf`. `fileNumber` is unique within `directory`. */
 export function createArchivePath(
   { directory, path, title }: AttachmentReference,
-  number: number,
+  fileNumber: number,
 ): string {
-  const numberText = String(number).padStart(NUMBER_DIGIT_COUNT, '0');
+  const numberText = String(fileNumber).padStart(NUMBER_DIGIT_COUNT, '0');
   return `${directory}/${numberText} ${toSafeFileName(title, getExtension(path))}`;
 }
 

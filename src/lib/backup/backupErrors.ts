@@ -49,9 +49,22 @@ export function createInvalidRecordsError(): UserFacingError {
   );
 }
 
-export function createMissingAttachmentError(archivePath: string): UserFacingError {
+export function createMissingEntryError(archivePath: string): UserFacingError {
   return new UserFacingError(
-    `“${archivePath}” is missing from this backup, or was changed. Choose the original backup.`,
+    `“${archivePath}” is missing from this backup. If it was renamed or moved, put it back under that name and zip the backup again, or choose the original backup.`,
+  );
+}
+
+export function createChangedEntryError(archivePath: string): UserFacingError {
+  return new UserFacingError(
+    `“${archivePath}” was changed or damaged after this backup was made. Choose the original backup.`,
+  );
+}
+
+/** The picker copies the file first, and does not report why a copy failed. */
+export function createUnreadableBackupError(): UserFacingError {
+  return new UserFacingError(
+    'This file could not be read. Check that your phone has free space for about twice its size. If it is stored online, download it to your phone and try again.',
   );
 }
 

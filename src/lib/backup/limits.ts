@@ -13,7 +13,7 @@ export function sumSizeBytes(files: SizedFile[]): number {
   return files.reduce((totalBytes, { sizeBytes }) => totalBytes + (sizeBytes ?? 0), 0);
 }
 
-export function assertPlanJsonWithinLimit(sizeBytes: number): void {
+export function assertJsonWithinLimit(sizeBytes: number): void {
   if (sizeBytes > MAX_PLAN_JSON_BYTES) {
     throw createLimitError(`${formatFileSize(MAX_PLAN_JSON_BYTES)} of written records`);
   }

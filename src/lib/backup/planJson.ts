@@ -9,7 +9,7 @@ import {
   createNewerFormatError,
   createNotABackupError,
 } from './backupErrors';
-import { assertAttachmentsWithinLimits, assertPlanJsonWithinLimit } from './limits';
+import { assertAttachmentsWithinLimits, assertJsonWithinLimit } from './limits';
 import { instantSchema, planRecordsSchema } from './planRecords';
 
 export const PLAN_JSON_NAME = 'plan.json';
@@ -68,7 +68,7 @@ export function serializePlanJson(contents: BackupContents): Uint8Array {
     ...v.parse(validContentsSchema, contents),
   };
   const bytes = new TextEncoder().encode(JSON.stringify(json, null, 2));
-  assertPlanJsonWithinLimit(bytes.length);
+  assertJsonWithinLimit(bytes.length);
   return bytes;
 }
 

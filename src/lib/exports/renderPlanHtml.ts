@@ -1,3 +1,4 @@
+import type { Attachment } from '@/lib/backup/planJson';
 import { DOCUMENT_TYPE_DETAILS } from '@/lib/documents/documentTypes';
 import type { Ledger } from '@/lib/expenses/ledger';
 import { getBudgetStatus } from '@/lib/money/getBudgetStatus';
@@ -27,6 +28,7 @@ import {
   renderSubsection,
   renderTable,
 } from './printElements';
+import { renderAttachmentLinks } from './renderAttachmentLinks';
 import { renderChecklist } from './renderChecklist';
 import { type PrintContext, renderPrintDocument } from './renderPrintDocument';
 
@@ -37,6 +39,8 @@ type PrintablePlan = PrintContext & {
   vendors: Vendor[];
   ledger: Ledger;
   documents: StoredDocument[];
+  /** Empty except in a backup. */
+  attachments: Attachment[];
 };
 
 function renderWishes({ wishGroups }: PrintablePlan): HtmlValue {
@@ -143,8 +147,11 @@ export function renderPlanHtml(
     title: printablePlan.plan.name,
     subtitle: 'Funeral plan',
     typeSize: 'large',
-    content: PLAN_SECTIONS.filter((section) => sections.includes(section)).map((section) =>
-      renderSection(PLAN_SECTION_TITLES[section], SECTION_RENDERERS[section](printablePlan)),
-    ),
+    content: [
+      PLAN_SECTIONS.filter((section) => sections.includes(section)).map((section) =>
+        renderSection(PLAN_SECTION_TITLES[section], SECTION_RENDERERS[section](printablePlan)),
+      ),
+      renderAttachmentLinks(printablePlan.attachments),
+    ],
   });
 }

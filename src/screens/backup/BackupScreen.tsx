@@ -8,9 +8,9 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useBackup } from '@/hooks/backup/useBackup';
 
 export function BackupScreen(): ReactNode {
-  const { fraction, backupFile, shareBackup, confirmSaved, cancelTransfer } = useBackup();
+  const { progressFraction, backupFile, shareBackup, confirmSaved, cancelTransfer } = useBackup();
 
-  const isIdle = fraction === null && !backupFile;
+  const isIdle = progressFraction === null && !backupFile;
 
   return (
     <ScrollScreen
@@ -23,10 +23,10 @@ export function BackupScreen(): ReactNode {
       }
     >
       {isIdle && <BackupIntroduction />}
-      {fraction !== null && (
+      {progressFraction !== null && (
         <TransferProgress
           title="Making your backup"
-          fraction={fraction}
+          fraction={progressFraction}
           onCancel={cancelTransfer}
         />
       )}

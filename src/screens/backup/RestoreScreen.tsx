@@ -7,24 +7,24 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { useRestore } from '@/hooks/backup/useRestore';
 
 export function RestoreScreen(): ReactNode {
-  const { fraction, pickAndRestore, cancelTransfer } = useRestore();
+  const { progressFraction, pickAndRestore, cancelTransfer } = useRestore();
 
   return (
     <ScrollScreen
       variant="page"
       title="Restore"
       mainButton={
-        fraction === null && (
+        progressFraction === null && (
           <PillButton icon="folder-outline" label="Choose a backup" onPress={pickAndRestore} />
         )
       }
     >
-      {fraction === null ? (
+      {progressFraction === null ? (
         <RestoreIntroduction />
       ) : (
         <TransferProgress
           title="Restoring the plan"
-          fraction={fraction}
+          fraction={progressFraction}
           onCancel={cancelTransfer}
         />
       )}

@@ -20,6 +20,11 @@ const planTables = Object.entries(schema).filter(
   ([, table]) => TABLES.includes(table) && !DEVICE_TABLE_NAMES.includes(getTableName(table)),
 );
 
+async function readPlanHtml(archiveBytes) {
+  const [, htmlEntry] = await unzipEntries(archiveBytes);
+  return Buffer.from(htmlEntry.bytes).toString();
+}
+
 test.each(planTables)('plan.json holds every column of %s', async (tableKey, table) => {
   const { bytes } = await backUpPlan(await createFullPlanContext());
   const { records } = await readPlanJson(bytes);
@@ -41,14 +46,33 @@ test('names each file after its record', async () => {
     'documents/001 José- 1-2.pdf',
     'thumbnails/001 José- 1-2.jpg',
     'receipts/001 2027-01-07 José- 1-2.jpg',
+    'checksums.json',
   ]);
 });
 
 test('holds the printable plan', async () => {
   const { bytes } = await backUpPlan(await createFullPlanContext({ text: 'Plan for José' }));
-  const [, html] = await unzipEntries(bytes);
 
-  expect(Buffer.from(html.bytes).toString()).toMatch(/<!doctype html>.*Plan for José/is);
+  expect(await readPlanHtml(bytes)).toMatch(/<!doctype html>.*Plan for José/is);
+});
+
+test('the printable plan links to each document and receipt', async () => {
+  const { bytes } = await backUpPlan(await createFullPlanContext({ text: 'Plot #4 & "5"' }));
+
+  expect((await readPlanHtml(bytes)).match(/href=".*?"/g)).toEqual([
+    'href="documents/001 Plot 4 &amp; 5.pdf"',
+    'href="receipts/001 2027-01-07 Plot 4 &amp; 5.jpg"',
+  ]);
+});
+
+test('deletes the previous backup of the plan from the cache', async () => {
+  const context = await createFullPlanContext();
+  await backUpPlan(context);
+  context.platform.clock.now = new Date('2030-06-01');
+
+  await backUpPlan(context);
+
+  expect(context.platform.files.listCachePaths()).toEqual([expect.stringContaining('2030')]);
 });
 
 test('holds no share link', async () => {
@@ -80,6 +104,10 @@ describe('when a stored file is missing on the phone', () => {
 
   test('reports its title', () => {
     expect(backup.missingFileTitles).toEqual(['Will']);
+  });
+
+  test('the printable plan says so', async () => {
+    expect(await readPlanHtml(backup.bytes)).toMatch(/001 Will\.pdf<div[^>]*>Not included/);
   });
 
   test('the backup restores its record and the other files', async () => {

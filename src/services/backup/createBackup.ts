@@ -7,12 +7,13 @@ import { sumSizeBytes } from '@/lib/backup/limits';
 import { type Attachment, PLAN_JSON_NAME, serializePlanJson } from '@/lib/backup/planJson';
 import type { PlanRecords } from '@/lib/backup/planRecords';
 import { toCalendarDate } from '@/lib/dates/calendarDates';
+import { PLAN_SECTIONS } from '@/lib/exports/planSections';
 import { toSafeFileName } from '@/lib/text/toSafeFileName';
 import type { Instant } from '@/lib/types/common';
-import { readPlanRecords } from '@/storage/backup/planRecords';
+import { readPlanRecords } from '@/storage/backup/planRows';
 
 import { createPlanHtml } from '../exports/createPlanHtml';
-import { deleteTemporaryFile } from '../files/deleteFiles';
+import { clearCacheDirectory, deleteTemporaryFile } from '../files/deleteFiles';
 import type { ServiceContext } from '../ServiceContext';
 import { assertFreeSpace } from './assertFreeSpace';
 import {
@@ -25,7 +26,7 @@ import { createBytesSource, writeArchive } from './writeArchive';
 const PLAN_HTML_NAME = 'Read this plan.html';
 
 export type BackupFile = {
-  /** In the cache, where it remains until the next launch for the app that receives it. */
+  /** In the cache. It remains for the receiving app until the next launch or backup of the plan. */
   uri: string;
   /** When the plan's records were read. */
   createdAt: Instant;
@@ -59,27 +60,32 @@ export async function createBackup(
   planId: string,
   options: TransferOptions,
 ): Promise<BackupFile> {
-  const { files, clock, generateId } = context.platform;
+  const { files, clock } = context.platform;
   const createdAt = clock.getNow().toISOString();
   const { records, attachments } = readContents(context, planId);
+  const userFiles = attachments.filter(({ directory }) => directory !== 'thumbnails');
+  const missingFileTitles = userFiles
+    .filter(({ sizeBytes }) => sizeBytes === null)
+    .map(({ title }) => title);
 
+  const planHtml = createPlanHtml(context, planId, PLAN_SECTIONS, userFiles);
   const sources = [
     createBytesSource(PLAN_JSON_NAME, serializePlanJson({ createdAt, records, attachments })),
-    createBytesSource(PLAN_HTML_NAME, new TextEncoder().encode(createPlanHtml(context, planId))),
+    createBytesSource(PLAN_HTML_NAME, new TextEncoder().encode(planHtml)),
   ];
-  const missingFileTitles: string[] = [];
-  for (const { path, uri, sizeBytes, directory, title } of attachments) {
-    if (sizeBytes !== null) {
-      sources.push({ path, sizeBytes, openHandle: () => files.openForReading(uri) });
-    } else if (directory !== 'thumbnails') {
-      missingFileTitles.push(title);
-    }
+  for (const { path, uri, sizeBytes } of attachments) {
+    if (sizeBytes === null) continue;
+    sources.push({ path, sizeBytes, openHandle: () => files.openForReading(uri) });
   }
+
+  // Each plan has its own directory, because another plan's backup may still be being sent.
+  const outputDirectory = `backups/${planId}`;
+  await clearCacheDirectory(context, outputDirectory);
   const totalBytes = sumSizeBytes(sources);
   assertFreeSpace(files, totalBytes);
 
   const fileTitle = `Rosemary backup ${toCalendarDate(createdAt)} ${records.plan.name}`;
-  const uri = files.getCacheUri(`backups/${generateId()}/${toSafeFileName(fileTitle, 'zip')}`);
+  const uri = files.getCacheUri(`${outputDirectory}/${toSafeFileName(fileTitle, 'zip')}`);
   try {
     const output = files.openForWriting(uri);
     const trackProgress = createProgressTracker(totalBytes, options);

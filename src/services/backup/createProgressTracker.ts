@@ -2,8 +2,8 @@ const YIELD_INTERVAL_MS = 50;
 
 export type TransferOptions = {
   signal: AbortSignal;
-  /** `fraction` is from 0 to 1. */
-  onProgress(fraction: number): void;
+  /** `progressFraction` is from 0 to 1. */
+  onProgress(progressFraction: number): void;
 };
 
 /** Counts `byteCount` as done. Rejects once the transfer is cancelled. */

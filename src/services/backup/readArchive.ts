@@ -18,15 +18,11 @@ const MAX_READ_BYTES = 32 * 1024 ** 2;
 /** Leaves room for directory entries and for the metadata entry that macOS adds to each file. */
 const MAX_ENTRIES_PER_ATTACHMENT = 3;
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const FIRST_NAME_OFFSET = 30;
 /** An absolute path, a drive letter or a `..` segment. */
 const UNSAFE_PATH = /^\/|^[a-z]:|(?:^|\/)\.\.(?:\/|$)/i;
 
-/** Returns null when the file has no readable central directory. */
-async function readCentralDirectory(
-  handle: FileReadHandle,
-  sizeBytes: number,
-): Promise<Entry[] | null> {
+/** Returns no entries when the file has no readable central directory. */
+async function readCentralDirectory(handle: FileReadHandle, sizeBytes: number): Promise<Entry[]> {
   const reader = new RandomAccessReader(sizeBytes, (offset, length) =>
     handle.readBytes(offset, Math.min(length, MAX_READ_BYTES)),
   );
@@ -37,12 +33,13 @@ async function readCentralDirectory(
     });
   } catch (error) {
     if (error instanceof UserFacingError) throw error;
-    return null;
+    return [];
   }
 }
 
-async function hasTextAt(handle: FileReadHandle, offset: number, text: string): Promise<boolean> {
-  return new TextDecoder().decode(await handle.readBytes(offset, text.length)) === text;
+async function hasZipSignature(handle: FileReadHandle): Promise<boolean> {
+  const leadingBytes = await handle.readBytes(0, ZIP_SIGNATURE.length);
+  return new TextDecoder().decode(leadingBytes) === ZIP_SIGNATURE;
 }
 
 /** Some Windows tools separate the segments with backslashes. */
@@ -62,10 +59,9 @@ export async function listBackupEntries(
   sizeBytes: number,
 ): Promise<BackupEntries> {
   const entries = await readCentralDirectory(handle, sizeBytes);
-  if (entries === null) {
-    const startsAsZip = await hasTextAt(handle, 0, ZIP_SIGNATURE);
-    throw startsAsZip ? createIncompleteBackupError() : createNotABackupError();
-  }
+  // A truncated archive has no central directory, or only that of an attachment that is a ZIP file.
+  const isFirstEntryListed = entries.some(({ offset }) => offset === 0);
+  if (!isFirstEntryListed && (await hasZipSignature(handle))) throw createIncompleteBackupError();
   if (entries.some((entry) => UNSAFE_PATH.test(getEntryPath(entry)))) throw createUnsafePathError();
 
   const files = entries.flatMap((entry) =>
@@ -75,11 +71,7 @@ export async function listBackupEntries(
     ({ path }) => path.split('/').pop() === PLAN_JSON_NAME,
   );
   if (secondPlanJson) throw createSeveralBackupsError();
-  if (!planJson) {
-    // In a truncated backup, the last central directory can be that of an attached .docx file.
-    const startsAsBackup = await hasTextAt(handle, FIRST_NAME_OFFSET, PLAN_JSON_NAME);
-    throw startsAsBackup ? createIncompleteBackupError() : createNotABackupError();
-  }
+  if (!planJson) throw createNotABackupError();
 
   const rootPath = planJson.path.slice(0, -PLAN_JSON_NAME.length);
   const fileEntries = files

@@ -61,6 +61,24 @@ describe('an attachment that is itself a ZIP archive', () => {
   });
 });
 
+test('an older backup kept as a document is not restored in place of a truncated backup', async () => {
+  const olderBackup = await backUpPlan(await createFullPlanContext());
+  const source = await createFullPlanContext({ documentContent: olderBackup.bytes });
+  const { bytes } = await backUpPlan(source);
+
+  await expect(restoreBytes(source, bytes.slice(0, -30))).rejects.toThrow('incomplete');
+});
+
+test('restores a backup whose thumbnails were deleted', async () => {
+  const entries = await unzipEntries((await backUpPlan(await createFullPlanContext())).bytes);
+  const remainingEntries = entries.filter(({ path }) => !path.startsWith('thumbnails/'));
+  const target = await createTestContext({ plans: [] });
+
+  await restoreBytes(target, zipEntries(remainingEntries));
+
+  expect(readRows(target, 'documents')).toMatchObject([{ thumbnailPath: null }]);
+});
+
 test('restoring twice adds two plans, each with its own name and files', async () => {
   const context = await createFullPlanContext({ text: 'Dad' });
   const { bytes } = await backUpPlan(context);
@@ -81,7 +99,9 @@ test('dates the last backup of the restored plan from the file', async () => {
   const { bytes, createdAt } = await backUpPlan(context);
   context.platform.clock.now = new Date('2030-01-01');
 
-  expect((await restoreBytes(context, bytes)).lastBackupAt).toBe(createdAt);
+  await restoreBytes(context, bytes);
+
+  expect(readRows(context, 'plans')[1].lastBackupAt).toBe(createdAt);
 });
 
 test('restores more rows than one SQL statement can hold', async () => {

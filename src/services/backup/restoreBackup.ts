@@ -1,14 +1,11 @@
 import { assignNewIds } from '@/lib/backup/assignNewIds';
-import { getAttachmentKey, mapAttachmentPaths } from '@/lib/backup/attachmentPaths';
-import { createMissingAttachmentError } from '@/lib/backup/backupErrors';
-import { assertPlanJsonWithinLimit, sumSizeBytes } from '@/lib/backup/limits';
-import { type Attachment, type BackupContents, parsePlanJson } from '@/lib/backup/planJson';
+import { mapAttachmentPaths } from '@/lib/backup/attachmentPaths';
+import { sumSizeBytes } from '@/lib/backup/limits';
 import { createUnreadableFileError } from '@/lib/files/fileErrors';
 import { getExtension } from '@/lib/files/fileTypes';
-import type { Plan } from '@/lib/types/plan';
 import type { FileReadHandle } from '@/platform/files';
 import type { PickedFile } from '@/platform/media';
-import { insertRestoredPlan } from '@/storage/backup/planRecords';
+import { insertRestoredPlan } from '@/storage/backup/planRows';
 
 import { commitWithFiles } from '../files/commitWithFiles';
 import { deleteTemporaryFile } from '../files/deleteFiles';
@@ -21,67 +18,37 @@ import {
   type TransferOptions,
 } from './createProgressTracker';
 import { type BackupEntries, extractEntry, listBackupEntries } from './readArchive';
+import { readBackup } from './readBackup';
 import type { FileEntry } from './zipLibrary';
 
-async function readPlanJson(entry: FileEntry, signal: AbortSignal): Promise<BackupContents> {
-  assertPlanJsonWithinLimit(entry.uncompressedSize);
-  const trackProgress = createProgressTracker(entry.uncompressedSize, {
-    signal,
-    onProgress: () => undefined,
-  });
-  const decoder = new TextDecoder();
-  const textChunks: string[] = [];
-  await extractEntry(entry, (chunk) => {
-    textChunks.push(decoder.decode(chunk, { stream: true }));
-    return trackProgress(chunk.length);
-  });
-  return parsePlanJson(textChunks.join(''));
-}
-
-/** Returns the entry of each attachment that the backup holds, by its path in `plan.json`. */
-function matchAttachments(
-  attachments: Attachment[],
-  { fileEntries }: BackupEntries,
-): Map<string, FileEntry> {
-  const entriesByKeyAndSize = new Map(
-    fileEntries.map(({ path, entry }) => [
-      `${getAttachmentKey(path)} ${entry.uncompressedSize}`,
-      entry,
-    ]),
-  );
-
-  const entriesByPath = new Map<string, FileEntry>();
-  for (const { path, sizeBytes } of attachments) {
-    if (sizeBytes === null) continue;
-    const entry = entriesByKeyAndSize.get(`${getAttachmentKey(path)} ${sizeBytes}`);
-    if (!entry) throw createMissingAttachmentError(path);
-    entriesByPath.set(path, entry);
-  }
-  return entriesByPath;
-}
+type RestoreResult = {
+  /** The documents and receipts whose files the phone had lost when the backup was made. */
+  missingFileTitles: string[];
+};
 
 async function restoreEntries(
   context: ServiceContext,
   entries: BackupEntries,
   options: TransferOptions,
-): Promise<Plan> {
+): Promise<RestoreResult> {
   const { files, generateId } = context.platform;
-  const { createdAt, records, attachments } = await readPlanJson(
-    entries.planJsonEntry,
+  const { createdAt, records, attachments, entriesByPath } = await readBackup(
+    entries,
     options.signal,
   );
-  const entriesByPath = matchAttachments(attachments, entries);
   const totalBytes = sumSizeBytes(attachments);
   assertFreeSpace(files, totalBytes + entries.planJsonEntry.uncompressedSize);
 
   return commitWithFiles(context, async (staging) => {
     const entriesByPrivatePath = new Map<string, FileEntry>();
+    const missingFileTitles: string[] = [];
     const newRecords = mapAttachmentPaths(
       assignNewIds(records, generateId),
-      ({ directory, path }) => {
+      ({ directory, path, title }) => {
         const privatePath = staging.reservePath(directory, getExtension(path));
         const entry = entriesByPath.get(path);
         if (entry) entriesByPrivatePath.set(privatePath, entry);
+        else missingFileTitles.push(title);
         return privatePath;
       },
     );
@@ -96,9 +63,10 @@ async function restoreEntries(
     }
 
     assertNotAborted(options.signal);
-    return writeToPlan(context, generateId(), (writeContext) =>
+    writeToPlan(context, generateId(), (writeContext) =>
       insertRestoredPlan(writeContext, newRecords, createdAt),
     );
+    return { missingFileTitles };
   });
 }
 
@@ -110,7 +78,7 @@ export async function restoreBackup(
   context: ServiceContext,
   file: PickedFile,
   options: TransferOptions,
-): Promise<Plan> {
+): Promise<RestoreResult> {
   const { files } = context.platform;
   const sizeBytes = files.getSizeBytes(file.uri);
   if (sizeBytes === null) throw createUnreadableFileError(file.name);
@@ -120,7 +88,11 @@ export async function restoreBackup(
     handle = files.openForReading(file.uri);
     return await restoreEntries(context, await listBackupEntries(handle, sizeBytes), options);
   } finally {
-    handle?.close();
+    try {
+      handle?.close();
+    } catch {
+      // The plan may be committed by now, so this failure must not be reported as the outcome.
+    }
     await deleteTemporaryFile(context, file.uri);
   }
 }

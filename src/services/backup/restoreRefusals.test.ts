@@ -43,6 +43,10 @@ function changeEntry(pathPrefix, changes) {
   );
 }
 
+function removeEntry(pathPrefix) {
+  return zipEntries(entries.filter(({ path }) => !path.startsWith(pathPrefix)));
+}
+
 function flipByteAfter(bytes, text, distance = 0) {
   const copy = bytes.slice();
   copy[Buffer.from(bytes).indexOf(text) + text.length + distance] ^= 0x10;
@@ -82,7 +86,7 @@ test.each([
   ],
   [
     'an entry longer than it declares',
-    () => changeEntry('documents', { bytes: Buffer.alloc(1024 ** 2), declaredSize: 14 }),
+    () => changeEntry('plan.json', { bytes: Buffer.alloc(1024 ** 2), declaredSize: 14 }),
     'is damaged',
   ],
   [
@@ -92,14 +96,25 @@ test.each([
   ],
   [
     'an entry shorter than it declares',
-    () => changeEntry('documents', { bytes: OTHER_BYTES, declaredSize: 14 }),
+    () => changeEntry('plan.json', { bytes: OTHER_BYTES, declaredSize: 14 }),
     'is damaged',
   ],
-  ['a missing attachment', () => zipEntries(entries.slice(0, -1)), 'Sample.jpg” is missing'],
+  ['a missing attachment', () => removeEntry('receipts'), 'Sample.jpg” is missing'],
+  ['missing checksums', () => removeEntry('checksums.json'), '“checksums.json” is missing'],
+  [
+    'checksums that are not JSON',
+    () => changeEntry('checksums.json', { bytes: OTHER_BYTES }),
+    'is damaged',
+  ],
   [
     'a replaced attachment',
     () => changeEntry('documents', { bytes: OTHER_BYTES }),
-    'or was changed',
+    'Sample.pdf” was changed',
+  ],
+  [
+    'an attachment replaced by one of the same size',
+    () => changeEntry('documents', { bytes: Buffer.from('DOCUMENT BYTES') }),
+    'Sample.pdf” was changed',
   ],
   ['a password', () => changeEntry('', { flags: 1 }), 'password'],
   [

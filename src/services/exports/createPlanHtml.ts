@@ -1,4 +1,5 @@
 import { WISH_GROUPS } from '@/content/wishFields';
+import type { Attachment } from '@/lib/backup/planJson';
 import { formatLongDate } from '@/lib/dates/formatDates';
 import { PLAN_SECTIONS, type PlanSection } from '@/lib/exports/planSections';
 import { renderPlanHtml } from '@/lib/exports/renderPlanHtml';
@@ -13,11 +14,15 @@ import { getWishValues } from '@/storage/wishes';
 import type { ServiceContext } from '../ServiceContext';
 import { getPrintContext } from './getPrintContext';
 
-/** Returns the plan `planId` as one self-contained HTML document, for print or a browser. */
+/**
+ * Returns the plan `planId` as one self-contained HTML document, for print or a browser. In a
+ * backup, it ends with links to `attachments`.
+ */
 export function createPlanHtml(
   context: ServiceContext,
   planId: string,
   sections: readonly PlanSection[] = PLAN_SECTIONS,
+  attachments: Attachment[] = [],
 ): string {
   const { database } = context;
   const printContext = getPrintContext(context, planId);
@@ -37,6 +42,7 @@ export function createPlanHtml(
       vendors: listVendors(database, planId),
       ledger: readLedger(database, planId),
       documents: listDocuments(database, planId),
+      attachments,
     },
     sections,
   );

@@ -4,7 +4,6 @@ import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/s
 import { getRestoredPlanName } from '@/lib/backup/getRestoredPlanName';
 import type { PlanRecords } from '@/lib/backup/planRecords';
 import type { Instant } from '@/lib/types/common';
-import type { Plan } from '@/lib/types/plan';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { activatePlan, getPlan, insertPlan, listPlans } from '../plans';
@@ -50,7 +49,7 @@ export function insertRestoredPlan(
   { database, planId }: WriteContext,
   records: PlanRecords,
   lastBackupAt: Instant,
-): Plan {
+): void {
   function insertRows<Table extends PlanTable>(
     table: Table,
     rows: Omit<Table['$inferSelect'], 'planId'>[],
@@ -86,5 +85,4 @@ export function insertRestoredPlan(
   insertRows(schema.deletedTemplateTasks, records.deletedTemplateTasks);
   insertRows(schema.dismissedPrompts, records.dismissedPrompts);
   activatePlan(database, planId);
-  return plan;
 }
