@@ -28,7 +28,7 @@ test('new expense with a deposit and a receipt', async ({ app, page }) => {
 
 test('unpaid expense marked as paid', async ({ app }) => {
   test.skip(SCREENSHOT_SAMPLE === 'empty', 'the empty sample has no expense');
-  await app.press(/^Catering, .*Elm Street/);
+  await app.press(/Elm Street Deli/);
   await app.press('Paid', 'switch');
   await app.saveScreenshot('expense-paid-later');
 });

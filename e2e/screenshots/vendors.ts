@@ -59,7 +59,7 @@ test('three to five quotes', async ({ app }) => {
   ].entries()) {
     await app.fillField('Type the funeral home’s name', name);
     await app.press(`Add “${name}”`);
-    await app.fillField('Basic services fee', String(1295 + index * 200));
+    await app.fillField('Basic services fee', String(1495 + index * 200));
     await app.fillField('Crematory fee', '425');
     await app.press('Save');
     await app.press('Cremation with service', 'radio');

@@ -2,10 +2,13 @@ import type { FormatMoney } from '@/lib/money/formatAmount';
 
 import { isVendorChange, type QuoteChoice } from './quoteChoice';
 
-function describeExpense({ quote, chosenExpense }: QuoteChoice, formatMoney: FormatMoney): string {
+function describeExpense(choice: QuoteChoice, formatMoney: FormatMoney): string {
+  const { quote, chosenExpense, mergedEntries } = choice;
   const totalText = formatMoney(quote.totalMinorUnits);
-  if (!chosenExpense)
-    return `This adds one unpaid expense of ${totalText} for ${quote.vendorName}.`;
+  if (!chosenExpense) {
+    const action = mergedEntries.length > 0 ? 'makes one' : 'adds one unpaid';
+    return `This ${action} expense of ${totalText} for ${quote.vendorName}.`;
+  }
 
   const previousText = formatMoney(chosenExpense.amountMinorUnits);
   if (chosenExpense.quoteId !== quote.id) {
