@@ -1,5 +1,7 @@
 import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
 
+const MILLISECONDS_PER_DAY = 86_400_000;
+
 test('first run and the 988 sheet', async ({ app }) => {
   await app.open();
   await app.press('Someone has died', 'radio');
@@ -29,4 +31,16 @@ test('checklist', async ({ app }) => {
   await app.press('Finish reordering');
   await app.press('Add task');
   await app.saveScreenshot('task-new');
+});
+
+test('the funeral question and the tailoring questions', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await app.press('Continue');
+  await app.openTab('Home');
+  await page.clock.fastForward(8 * MILLISECONDS_PER_DAY);
+  await app.saveScreenshot('dashboard-funeral-question');
+  await app.press('Not yet');
+  await app.press('Answer questions');
+  await app.saveScreenshot('tailoring');
 });
