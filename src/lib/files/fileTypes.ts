@@ -1,3 +1,5 @@
+import { getMimeEssence } from '@/lib/text/getMimeEssence';
+
 export type FileType = {
   mimeType: string;
   /** Lowercase ASCII, with no dot. */
@@ -53,7 +55,7 @@ export function getExtension(fileName: string): string {
 
 /** Returns `mimeType` without parameters, or undefined when it is malformed or names no format. */
 function parseMimeType(mimeType: string): string | undefined {
-  const essence = /^[\w.+-]+\/[\w.+-]+/.exec(mimeType.trim().toLowerCase())?.[0];
+  const essence = getMimeEssence(mimeType.trim().toLowerCase());
   return essence === UNKNOWN_TYPE.mimeType ? undefined : essence;
 }
 
