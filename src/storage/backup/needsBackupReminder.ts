@@ -76,11 +76,12 @@ export function needsBackupReminder(database: Database, planId: string): boolean
 
   if (countChanges(documents, gt(documents.updatedAt, cutoff)) > 0) return true;
 
-  const wishLength = countChanges(
-    wishes,
-    gt(wishes.updatedAt, cutoff),
-    sql<number>`total(length(${wishes.value}))`,
-  );
+  const changedWishes = database
+    .select()
+    .from(wishes)
+    .where(and(eq(wishes.planId, planId), gt(wishes.updatedAt, cutoff)))
+    .all();
+  const wishLength = changedWishes.map((wish) => wish.value).join('').length;
   if (wishLength >= SUBSTANTIAL_WISH_LENGTH) return true;
 
   // Tailoring rewrites many tasks at one instant, so edits are counted by distinct `updatedAt`.
@@ -97,6 +98,6 @@ export function needsBackupReminder(database: Database, planId: string): boolean
     countChanges(repayments, gt(repayments.createdAt, cutoff)) +
     countChanges(vendors, gt(vendors.updatedAt, cutoff)) +
     countChanges(quotes, gt(quotes.updatedAt, cutoff)) +
-    countChanges(wishes, gt(wishes.updatedAt, cutoff));
+    changedWishes.length;
   return changeCount >= SUBSTANTIAL_CHANGE_COUNT;
 }
