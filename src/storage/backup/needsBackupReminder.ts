@@ -1,15 +1,4 @@
-import {
-  and,
-  count,
-  countDistinct,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, count, countDistinct, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Instant } from '@/lib/types/common';
