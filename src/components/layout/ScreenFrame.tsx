@@ -20,15 +20,18 @@ export type ScreenFrameProps = {
   /** A button to the left of the 988 button. */
   headerButton?: ReactNode;
   floatingButton?: { icon: IconName; label: string; onPress(): void };
+  /** Stays in view under the content and the toasts. */
+  mainButton?: ReactNode;
   onSave?(): void;
 };
 
-/** The header, floating button and toasts around a screen's content. */
+/** The header, buttons and toasts around a screen's content. */
 export function ScreenFrame({
   variant,
   title,
   headerButton,
   floatingButton,
+  mainButton,
   onSave,
   isScrolled = false,
   children,
@@ -58,15 +61,20 @@ export function ScreenFrame({
           <View className="pointer-events-none absolute inset-x-0 top-0">
             <LinearGradient colors={[background, `${background}00`]} style={{ height: 10 }} />
           </View>
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-4 items-end gap-2"
+            style={{ bottom: mainButton ? 0 : bottomInset + 16 }}
+          >
+            {isFocused && <ToastStack />}
+            {floatingButton && <RoundButton variant="floating" {...floatingButton} />}
+          </View>
         </View>
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-x-4 items-end gap-2"
-          style={{ bottom: bottomInset + 16 }}
-        >
-          {isFocused && <ToastStack />}
-          {floatingButton && <RoundButton variant="floating" {...floatingButton} />}
-        </View>
+        {mainButton && (
+          <View className="px-4 pt-2" style={{ paddingBottom: bottomInset + 16 }}>
+            {mainButton}
+          </View>
+        )}
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { isMotionReducedAtom } from '@/atoms/motion';
-import { useBottomInset, useScreenScroll } from '@/hooks/useScreenScroll';
+import { useScreenScroll } from '@/hooks/useScreenScroll';
 import { ScrollIntoViewContext } from '@/providers/ScrollIntoViewContext';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -20,19 +20,12 @@ const LABEL_CLEARANCE = 64;
 const MAX_FIELD_HEIGHT = 280;
 
 type ScrollScreenProps = ScreenFrameProps & {
-  /** Stays in view under the content. */
-  mainButton?: ReactNode;
   children: ReactNode;
 };
 
 /** A screen of fixed content, such as a form. It keeps the focused field above the keyboard. */
-export function ScrollScreen({
-  mainButton,
-  children,
-  ...frameProps
-}: ScrollScreenProps): ReactNode {
+export function ScrollScreen({ children, ...frameProps }: ScrollScreenProps): ReactNode {
   const { isScrolled, scrollProps } = useScreenScroll(frameProps.floatingButton !== undefined);
-  const bottomInset = useBottomInset();
   const isMotionReduced = useAtomValue(isMotionReducedAtom);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -59,11 +52,6 @@ export function ScrollScreen({
           <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>
       </KeyboardAwareScrollView>
-      {mainButton && (
-        <View className="px-4 pt-2" style={{ paddingBottom: bottomInset + 16 }}>
-          {mainButton}
-        </View>
-      )}
     </ScreenFrame>
   );
 }
