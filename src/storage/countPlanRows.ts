@@ -1,17 +1,21 @@
-import { count, eq } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/platform/PlatformAdapters';
 
+export type PlanTable = SQLiteTable & { planId: SQLiteColumn };
+
 export function countPlanRows(
   database: Database,
-  table: SQLiteTable & { planId: SQLiteColumn },
+  table: PlanTable,
   planId: string,
+  condition?: SQL,
+  aggregate = count(),
 ): number {
   const [row] = database
-    .select({ rowCount: count() })
+    .select({ rowCount: aggregate })
     .from(table)
-    .where(eq(table.planId, planId))
+    .where(and(eq(table.planId, planId), condition))
     .all();
   return row?.rowCount ?? 0;
 }

@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/form/RowGroup';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { DeceasedNameField } from '@/components/plans/DeceasedNameField';
 import { PlanDateFields } from '@/components/plans/PlanDateFields';
 import { usePlanDetailsForm } from '@/hooks/plans/usePlanDetailsForm';
 
@@ -22,14 +23,7 @@ export function PlanEditScreen(): ReactNode {
           label="Plan name"
           placeholder="My plan"
         />
-        <TextField
-          control={control}
-          name="deceasedName"
-          icon="person-outline"
-          label="Person’s name"
-          placeholder="Optional"
-          autoCapitalize="words"
-        />
+        <DeceasedNameField control={control} />
       </RowGroup>
       <RowGroup footer="Planning ahead has its own steps, with no due dates. If you switch, the tasks you finished, edited or added stay.">
         <SwitchField

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { PillButton } from '@/components/buttons/PillButton';
 import { RowGroup } from '@/components/form/RowGroup';
-import { TextField } from '@/components/form/TextField';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { DeceasedNameField } from '@/components/plans/DeceasedNameField';
 import { PlanDateFields } from '@/components/plans/PlanDateFields';
 import { AppText } from '@/components/text/AppText';
 import { usePlanDetailsForm } from '@/hooks/plans/usePlanDetailsForm';
@@ -31,14 +31,7 @@ export function RecordDeathScreen(): ReactNode {
         started. Wishes, notes, contacts, costs and documents all stay.
       </AppText>
       <RowGroup>
-        <TextField
-          control={control}
-          name="deceasedName"
-          icon="person-outline"
-          label="Person’s name"
-          placeholder="Optional"
-          autoCapitalize="words"
-        />
+        <DeceasedNameField control={control} />
       </RowGroup>
       <PlanDateFields control={control} />
     </ScrollScreen>

@@ -1,9 +1,10 @@
-import { and, count, countDistinct, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, countDistinct, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Instant } from '@/lib/types/common';
 import type { Database } from '@/platform/PlatformAdapters';
 
+import { countPlanRows, type PlanTable } from '../countPlanRows';
 import { getPlan } from '../plans';
 import {
   dismissedPrompts,
@@ -50,20 +51,11 @@ function getCutoff(database: Database, planId: string): Instant {
 export function needsBackupReminder(database: Database, planId: string): boolean {
   const cutoff = getCutoff(database, planId);
 
-  function countChanges(
-    table: SQLiteTable & { planId: SQLiteColumn },
-    condition: SQL | undefined,
-    aggregate = count(),
-  ): number {
-    const [row] = database
-      .select({ changeCount: aggregate })
-      .from(table)
-      .where(and(eq(table.planId, planId), condition))
-      .all();
-    return row?.changeCount ?? 0;
+  function countChanges(table: PlanTable, changedAtColumn: SQLiteColumn): number {
+    return countPlanRows(database, table, planId, gt(changedAtColumn, cutoff));
   }
 
-  if (countChanges(documents, gt(documents.updatedAt, cutoff)) > 0) return true;
+  if (countChanges(documents, documents.updatedAt) > 0) return true;
 
   const changedWishes = database
     .select()
@@ -74,19 +66,21 @@ export function needsBackupReminder(database: Database, planId: string): boolean
   if (wishLength >= SUBSTANTIAL_WISH_LENGTH) return true;
 
   // Tailoring rewrites many tasks at one instant, so edits are counted by distinct `updatedAt`.
-  const taskEditCount = countChanges(
+  const taskEditCount = countPlanRows(
+    database,
     tasks,
+    planId,
     and(gt(tasks.updatedAt, cutoff), isOpenOrEditedSinceDone, hasUserContent),
     countDistinct(tasks.updatedAt),
   );
   const changeCount =
     taskEditCount +
-    countChanges(tasks, gt(tasks.doneAt, cutoff)) +
-    countChanges(expenses, gt(expenses.updatedAt, cutoff)) +
-    countChanges(payments, gt(payments.createdAt, cutoff)) +
-    countChanges(repayments, gt(repayments.createdAt, cutoff)) +
-    countChanges(vendors, gt(vendors.updatedAt, cutoff)) +
-    countChanges(quotes, gt(quotes.updatedAt, cutoff)) +
+    countChanges(tasks, tasks.doneAt) +
+    countChanges(expenses, expenses.updatedAt) +
+    countChanges(payments, payments.createdAt) +
+    countChanges(repayments, repayments.createdAt) +
+    countChanges(vendors, vendors.updatedAt) +
+    countChanges(quotes, quotes.updatedAt) +
     changedWishes.length;
   return changeCount >= SUBSTANTIAL_CHANGE_COUNT;
 }

@@ -1,19 +1,18 @@
 import { eq, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
 
 import { getRestoredPlanName } from '@/lib/backup/getRestoredPlanName';
 import type { PlanRecords } from '@/lib/backup/planRecords';
 import type { Instant } from '@/lib/types/common';
 import type { Database } from '@/platform/PlatformAdapters';
 
+import type { PlanTable } from '../countPlanRows';
 import { activatePlan, getPlan, insertPlan, listPlans } from '../plans';
 import * as schema from '../schema';
 import type { WriteContext } from '../WriteContext';
 
 /** Keeps one statement under SQLite's limit of 32,766 parameters. */
 const INSERT_BATCH_ROW_COUNT = 500;
-
-type PlanTable = SQLiteTable & { planId: SQLiteColumn };
 
 /** Rows are in insertion order, which breaks ties in the app's lists. */
 export function readPlanRecords(database: Database, planId: string): PlanRecords {
