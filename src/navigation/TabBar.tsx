@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { Touchable } from '@/components/buttons/Touchable';
@@ -17,6 +17,10 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
   Documents: { selected: 'document-text', unselected: 'document-text-outline' },
 };
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the buttons of a `tabbar` as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Unlike React Navigation's own bar, which has a fixed height, this one grows with its labels. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const maxFontScale = useBarMaxFontScale();
@@ -28,7 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      role="tablist"
+      testID="tab-bar"
+      accessibilityRole={BAR_ROLE}
       className="flex-row justify-center border-t-hairline border-separator bg-surface"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
@@ -39,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={route.name}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

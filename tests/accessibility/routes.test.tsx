@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '@tests/support/launchApp';
-import { getLabels, openTab, press } from '@tests/support/userActions';
+import { getTabs, openTab, press } from '@tests/support/userActions';
 
 import { FIRST_RUN_ROUTES, PLAN_ROUTES } from '@/navigation/stackRoutes';
 
@@ -16,7 +16,7 @@ test('ROUTE_PARAMS covers every registered stack route', () => {
 test('TAB_NAMES covers every registered tab', async () => {
   await launchApp();
 
-  expect(getLabels('tab')).toEqual(TAB_NAMES);
+  expect(getTabs().map(({ props }) => props.accessibilityLabel)).toEqual(TAB_NAMES);
 });
 
 describe.each([...Object.keys(ROUTE_PARAMS), ...TAB_NAMES])('%s', (routeName) => {

@@ -4,7 +4,7 @@ import { createTask } from '@tests/support/factories';
 import { launchApp, renderApp } from '@tests/support/launchApp';
 import { waitForText } from '@tests/support/shareLinkActions';
 import { createShareContext, getUrlStatus } from '@tests/support/shareLinkContext';
-import { press } from '@tests/support/userActions';
+import { openTab, press } from '@tests/support/userActions';
 
 /** Types without a tap, so it throws unless a field has taken the focus by itself. */
 function typeInFocusedField(text) {
@@ -35,7 +35,7 @@ describe('from the Dashboard', () => {
   test('an expense is saved in 4 taps plus typing', async () => {
     const context = await launchApp();
 
-    await press('Expenses', 'tab');
+    await openTab('Expenses');
     await press('Add expense');
     await typeInFocusedField('300');
     await press('Flowers', 'radio');
@@ -48,7 +48,7 @@ describe('from the Dashboard', () => {
     const context = await createShareContext();
     await renderApp(context.platform);
 
-    await press('Documents', 'tab');
+    await openTab('Documents');
     await press(/^Death certificate/);
     await press('Create link');
 

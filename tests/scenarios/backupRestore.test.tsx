@@ -8,7 +8,7 @@ import {
 } from '@tests/support/backups';
 import { readRows } from '@tests/support/createTestContext';
 import { launchApp, renderApp } from '@tests/support/launchApp';
-import { press } from '@tests/support/userActions';
+import { getTabs, press } from '@tests/support/userActions';
 import { unzipEntries, zipEntries } from '@tests/support/zipArchives';
 
 /** A phone lacks these globals or has a partial version. The presets supply Expo's streams. */
@@ -67,7 +67,7 @@ test('a plan that is backed up comes back whole on an empty install', async () =
   await chooseBackup(newPhone, sharedFile.bytes);
 
   expect(screen.getByText('The plan is restored')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(getTabs('Home')[0]).toBeOnTheScreen();
   expect(readComparablePlan(newPhone)).toEqual(readComparablePlan(oldPhone));
 });
 

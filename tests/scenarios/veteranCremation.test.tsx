@@ -8,7 +8,14 @@ import {
   readTemplateTasks,
   saveAnswers,
 } from '@tests/support/planActions';
-import { fillField, getLabels, openTab, press, swipeTask } from '@tests/support/userActions';
+import {
+  fillField,
+  getLabels,
+  getTabs,
+  openTab,
+  press,
+  swipeTask,
+} from '@tests/support/userActions';
 
 import { findTaskTemplate } from '@/content/tasks';
 
@@ -108,5 +115,5 @@ test('a section button opens the section', async () => {
 
   await press('Open documents');
 
-  expect(screen.getByRole('tab', { name: 'Documents' })).toBeSelected();
+  expect(getTabs('Documents')[0]).toBeSelected();
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -10,8 +10,14 @@ export async function press(name, role = 'button') {
   await flushUpdates();
 }
 
-export function openTab(name) {
-  return press(name, 'tab');
+/** Returns the tabs that have `name`, or all of them. A tab's role is `button` on iOS. */
+export function getTabs(name) {
+  return within(screen.getByTestId('tab-bar')).getAllByRole(/^(tab|button)$/, { name });
+}
+
+export async function openTab(name) {
+  await userEvent.press(getTabs(name)[0]);
+  await flushUpdates();
 }
 
 /** Replaces the text of the field that has `label`. */
