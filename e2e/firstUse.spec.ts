@@ -6,31 +6,31 @@ test('a new user finds their tasks, budget, expense and receipt after a reload',
   app,
   page,
 }) => {
-  await app.open();
+  await app.openPreview();
   await app.fillField('Plan name', 'Plan for Dad');
-  await app.press('Continue');
+  await app.pressControl('Continue');
 
   await app.openTab('Checklist');
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
-  await app.press('Add task');
+  await app.pressControl('Add task');
   await app.fillField('Title', 'Feed the cat');
-  await app.press('Save');
+  await app.pressControl('Save');
 
   await app.openTab('Expenses');
-  await app.press('Set budget');
+  await app.pressControl('Set budget');
   await app.fillField('Total budget', '5,000');
-  await app.press('Save');
+  await app.pressControl('Save');
 
-  await app.press('Add expense');
+  await app.pressControl('Add expense');
   await expect(page.getByLabel('Amount', { exact: true })).toBeFocused();
   await page.keyboard.type('4,100');
-  await app.press('Cremation', 'radio');
+  await app.pressControl('Cremation', 'radio');
   const photo = { name: 'receipt.png', mimeType: 'image/png', buffer: await page.screenshot() };
-  await app.press(/^Receipt photo or PDF/);
+  await app.pressControl(/^Receipt photo or PDF/);
   await app.pickFiles('Photo library', [photo]);
   await expect(page.getByRole('button', { name: 'View receipt' })).toBeVisible();
-  await app.press('Save');
+  await app.pressControl('Save');
   await expect(page.getByRole('button', { name: /Has a receipt$/ })).toBeVisible();
 
   await page.reload();
@@ -43,8 +43,8 @@ test('a new user finds their tasks, budget, expense and receipt after a reload',
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await expect(page.getByRole('checkbox', { name: 'Feed the cat' })).toBeVisible();
   await app.openTab('Expenses');
-  await app.press(/^Cremation, \$4,100\.00/);
-  await app.press('View receipt');
+  await app.pressControl(/^Cremation, \$4,100\.00/);
+  await app.pressControl('View receipt');
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
   await expect(page.locator('img').last()).toHaveJSProperty(
     'naturalWidth',

@@ -8,11 +8,11 @@ test('a link opens the PDF in a second page until it is revoked', async ({
   context,
   shareServer,
 }) => {
-  await app.open({ shareApiUrl: shareServer.url });
-  await app.press('Continue');
+  await app.openPreview({ shareApiUrl: shareServer.url });
+  await app.pressControl('Continue');
   await addPdfDocument(app);
 
-  await app.press('Create link');
+  await app.pressControl('Create link');
   await expect(page.getByText('Link copied')).toBeVisible();
   const url = await page.evaluate(() => navigator.clipboard.readText());
   const recipientPage = await context.newPage();
@@ -24,7 +24,7 @@ test('a link opens the PDF in a second page until it is revoked', async ({
   expect(await (await recipientPage.request.get(url)).body()).toEqual(PDF_FILE.buffer);
 
   await page.bringToFront();
-  await app.press('Revoke link');
+  await app.pressControl('Revoke link');
   await app.pressDialogButton('Revoke');
   await expect(page.getByText('Link revoked')).toBeVisible();
 

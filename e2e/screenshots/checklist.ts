@@ -3,44 +3,44 @@ import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 test('first run and the 988 sheet', async ({ app }) => {
-  await app.open();
-  await app.press('Someone has died', 'radio');
+  await app.openPreview();
+  await app.pressControl('Someone has died', 'radio');
   await app.saveScreenshot('first-run');
-  await app.press('988 crisis line');
+  await app.pressControl('988 crisis line');
   await app.saveScreenshot('crisis');
 });
 
 test('dashboard and task', async ({ app }) => {
-  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.openPreview({ sample: SCREENSHOT_SAMPLE });
   await app.openTab('Home');
   await app.saveScreenshot('dashboard');
-  await app.press(/^Next step/);
+  await app.pressControl(/^Next step/);
   await app.saveScreenshot('task');
-  await app.press(/^Assigned to/);
+  await app.pressControl(/^Assigned to/);
   await app.saveScreenshot('task-assignee');
 });
 
 test('checklist', async ({ app }) => {
-  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.openPreview({ sample: SCREENSHOT_SAMPLE });
   await app.openTab('Checklist');
   await app.saveScreenshot('checklist');
-  await app.press('Checklist options');
+  await app.pressControl('Checklist options');
   await app.saveScreenshot('checklist-menu');
-  await app.press('Reorder tasks');
+  await app.pressControl('Reorder tasks');
   await app.saveScreenshot('checklist-reorder');
-  await app.press('Finish reordering');
-  await app.press('Add task');
+  await app.pressControl('Finish reordering');
+  await app.pressControl('Add task');
   await app.saveScreenshot('task-new');
 });
 
 test('the funeral question and the tailoring questions', async ({ app, page }) => {
   await page.clock.install();
-  await app.open();
-  await app.press('Continue');
+  await app.openPreview();
+  await app.pressControl('Continue');
   await app.openTab('Home');
   await page.clock.fastForward(8 * MILLISECONDS_PER_DAY);
   await app.saveScreenshot('dashboard-funeral-question');
-  await app.press('Not yet');
-  await app.press('Answer questions');
+  await app.pressControl('Not yet');
+  await app.pressControl('Answer questions');
   await app.saveScreenshot('tailoring');
 });

@@ -1,7 +1,7 @@
 import { test } from '../support/previewTest';
 
 test('error screen', async ({ app, page }) => {
-  await app.open({ databaseError: '' });
+  await app.openPreview({ databaseError: '' });
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await app.saveScreenshot('error');
 });

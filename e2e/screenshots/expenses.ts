@@ -1,26 +1,26 @@
 import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
 
 test.beforeEach(async ({ app }) => {
-  await app.open({ sample: SCREENSHOT_SAMPLE });
+  await app.openPreview({ sample: SCREENSHOT_SAMPLE });
   await app.openTab('Expenses');
 });
 
 test('expenses and budget', async ({ app }) => {
   await app.saveScreenshot('expenses');
-  await app.press(/^(Edit|Set) budget$/);
+  await app.pressControl(/^(Edit|Set) budget$/);
   await app.saveScreenshot('budget');
 });
 
 test('new expense with a deposit and a receipt', async ({ app, page }) => {
-  await app.press('Add expense');
+  await app.pressControl('Add expense');
   await app.fillField('Amount', SCREENSHOT_SAMPLE === 'crowded' ? '9,999,999.99' : '300.00');
-  await app.press('Flowers', 'radio');
+  await app.pressControl('Flowers', 'radio');
   await app.saveScreenshot('expense-new');
 
   const photo = { name: 'receipt.png', mimeType: 'image/png', buffer: await page.screenshot() };
-  await app.press('Deposit or split payment');
+  await app.pressControl('Deposit or split payment');
   await app.fillField('Payment 1', '100');
-  await app.press(/^Receipt photo or PDF/);
+  await app.pressControl(/^Receipt photo or PDF/);
   await app.pickFiles('Photo library', [photo]);
   await page.getByRole('button', { name: 'View receipt' }).scrollIntoViewIfNeeded();
   await app.saveScreenshot('expense-deposit');
@@ -28,17 +28,17 @@ test('new expense with a deposit and a receipt', async ({ app, page }) => {
 
 test('unpaid expense marked as paid', async ({ app }) => {
   test.skip(SCREENSHOT_SAMPLE === 'empty', 'the empty sample has no expense');
-  await app.press(/Elm Street Deli/);
-  await app.press('Paid', 'switch');
+  await app.pressControl(/Elm Street Deli/);
+  await app.pressControl('Paid', 'switch');
   await app.saveScreenshot('expense-paid-later');
 });
 
 test('who paid and repayment', async ({ app }) => {
-  await app.press('Expense options');
-  await app.press('Who paid');
+  await app.pressControl('Expense options');
+  await app.pressControl('Who paid');
   await app.saveScreenshot('who-paid');
   if (SCREENSHOT_SAMPLE === 'empty') return;
 
-  await app.press(/^Record a repayment to Maria/);
+  await app.pressControl(/^Record a repayment to Maria/);
   await app.saveScreenshot('repayment');
 });

@@ -10,16 +10,16 @@ const SCREENSHOT_DIRECTORY =
 const FONT_SCALE = process.env.SCREENSHOT_FONT_SCALE ?? '1';
 
 function createAppDriver(page, previewUrl, colorScheme) {
-  async function press(name, role = 'button') {
+  async function pressControl(name, role = 'button') {
     await page.getByRole(role, { name, exact: true }).last().click();
   }
 
   return {
-    press,
+    pressControl,
     /** `query` holds the preview's query parameters, such as `{ sample: 'typical' }`. */
-    open: (query = {}) =>
+    openPreview: (query = {}) =>
       page.goto(`${previewUrl}/?${new URLSearchParams({ fontScale: FONT_SCALE, ...query })}`),
-    openTab: (name) => press(name, 'tab'),
+    openTab: (name) => pressControl(name, 'tab'),
     fillField: (name, text) => page.getByLabel(name, { exact: true }).last().fill(text),
     pressDialogButton: (name) =>
       page.getByRole('alertdialog').getByRole('button', { name }).click(),
@@ -27,7 +27,7 @@ function createAppDriver(page, previewUrl, colorScheme) {
     async pickFiles(buttonName, files) {
       const [fileChooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        press(buttonName),
+        pressControl(buttonName),
       ]);
       await fileChooser.setFiles(files);
     },

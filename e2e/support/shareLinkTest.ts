@@ -21,6 +21,6 @@ export const test = previewTest.extend({
 /** Adds `PDF_FILE` as a document, which opens its details. */
 export async function addPdfDocument(app) {
   await app.openTab('Documents');
-  await app.press('Add document');
+  await app.pressControl('Add document');
   await app.pickFiles('Files', [PDF_FILE]);
 }

@@ -23,7 +23,7 @@ export function createQuota(limitBytes: number): Quota {
     let reservedBytes = 0;
     let isReleased = false;
 
-    function release(): void {
+    function releaseReservation(): void {
       if (!isReleased) totalReservedBytes -= reservedBytes;
       isReleased = true;
     }
@@ -33,13 +33,13 @@ export function createQuota(limitBytes: number): Quota {
         if (isReleased) throw new Error('the reservation has been released');
         if (storedBytes + totalReservedBytes + byteCount > limitBytes) {
           // Holding the space until the store has cleaned up would fail every other upload too.
-          release();
+          releaseReservation();
           throw new QuotaExceededError();
         }
         reservedBytes += byteCount;
         totalReservedBytes += byteCount;
       },
-      release,
+      release: releaseReservation,
     };
   }
 

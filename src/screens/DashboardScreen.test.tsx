@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { TODAY } from '@tests/support/createTestPlatform';
 import { createDocument, createExpense, createPlan, createTask } from '@tests/support/factories';
 import { launchApp, restartApp } from '@tests/support/launchApp';
-import { press, returnToForeground } from '@tests/support/userActions';
+import { pressControl, returnToForeground } from '@tests/support/userActions';
 
 const firstTask = createTask({ title: 'Tell the family' });
 const rowsWithoutBackup = {
@@ -13,7 +13,7 @@ const rowsWithoutBackup = {
 test('the next step opens its task', async () => {
   await launchApp({ tasks: [firstTask] });
 
-  await press(/^Next step/);
+  await pressControl(/^Next step/);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tell the family');
 });
@@ -65,7 +65,7 @@ test('summarizes spending against the budget', async () => {
 test('a dismissed questions card stays hidden after a restart', async () => {
   const context = await launchApp();
 
-  await press('No thanks');
+  await pressControl('No thanks');
   await restartApp(context);
 
   expect(screen.queryByText('Answer questions')).toBeNull();
@@ -75,7 +75,7 @@ test('shows one prompt at a time', async () => {
   await launchApp(rowsWithoutBackup);
   expect(screen.queryByText('Answer questions')).toBeNull();
 
-  await press('Dismiss backup reminder');
+  await pressControl('Dismiss backup reminder');
 
   expect(screen.queryByText('Back up now')).toBeNull();
   expect(screen.getByText('Answer questions')).toBeVisible();
@@ -84,7 +84,7 @@ test('shows one prompt at a time', async () => {
 test('the backup reminder opens the backup screen', async () => {
   await launchApp(rowsWithoutBackup);
 
-  await press('This plan has no backup. Back up now');
+  await pressControl('This plan has no backup. Back up now');
 
   expect(screen.getByRole('heading', { name: 'Backup' })).toBeVisible();
 });
@@ -92,7 +92,7 @@ test('the backup reminder opens the backup screen', async () => {
 test('"Wishes and key facts" opens the wishes', async () => {
   await launchApp();
 
-  await press('Wishes and key facts');
+  await pressControl('Wishes and key facts');
 
   expect(screen.getByRole('heading', { name: /^Wishes/ })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestContext, readRows } from '@tests/support/createTestContext';
 import { createTask } from '@tests/support/factories';
 import { launchApp, renderApp } from '@tests/support/launchApp';
-import { press } from '@tests/support/userActions';
+import { pressControl } from '@tests/support/userActions';
 
 async function launchWithFailingConnection() {
   const context = await createTestContext();
@@ -15,7 +15,7 @@ test('Retry opens the plan after the database failed to open', async () => {
   await launchWithFailingConnection();
   expect(screen.getByText('Your plan could not be opened')).toBeVisible();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Plan for Dad')).toBeVisible();
 });
@@ -23,8 +23,8 @@ test('Retry opens the plan after the database failed to open', async () => {
 test('988 works without a database', async () => {
   const { platform } = await launchWithFailingConnection();
 
-  await press('988 crisis line');
-  await press('Call 988');
+  await pressControl('988 crisis line');
+  await pressControl('Call 988');
 
   expect(platform.linking.openedUrls).toEqual(['tel:988']);
 });

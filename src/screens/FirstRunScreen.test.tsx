@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { launchApp, restartApp } from '@tests/support/launchApp';
-import { fillField, pickDate, press } from '@tests/support/userActions';
+import { fillField, pickDate, pressControl } from '@tests/support/userActions';
 
 test('a blank name becomes "My plan"', async () => {
   await launchApp({ plans: [] });
 
   await fillField('Plan name', '   ');
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByRole('heading', { name: 'My plan' })).toBeVisible();
 });
@@ -17,7 +17,7 @@ test('saves the name and the date of death', async () => {
 
   await fillField('Plan name', 'For Mom');
   await pickDate('Date of death', '2027-01-06');
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(readRows(context, 'plans')).toMatchObject([
     { name: 'For Mom', dateOfDeath: '2027-01-06' },
@@ -28,7 +28,7 @@ test('rejects a future date of death', async () => {
   const context = await launchApp({ plans: [] });
 
   await pickDate('Date of death', '2027-01-08');
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(screen.getByRole('alert')).toHaveTextContent('The date of death cannot be in the future.');
   expect(readRows(context, 'plans')).toEqual([]);
@@ -38,8 +38,8 @@ test('planning ahead drops a date of death picked earlier', async () => {
   const context = await launchApp({ plans: [] });
 
   await pickDate('Date of death', '2027-01-06');
-  await press('I’m planning ahead', 'radio');
-  await press('Continue');
+  await pressControl('I’m planning ahead', 'radio');
+  await pressControl('Continue');
 
   expect(readRows(context, 'plans')).toMatchObject([{ planningAhead: true, dateOfDeath: null }]);
 });
@@ -51,14 +51,14 @@ test.each([
   const locale = { languageTag: 'en-IE', currencyCode, decimalSeparator: '.' };
   const context = await launchApp({ plans: [] }, { locale });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(readRows(context, 'plans')).toMatchObject([{ currency: expected }]);
 });
 
 test('is not shown again after a restart', async () => {
   const context = await launchApp({ plans: [] });
-  await press('Continue');
+  await pressControl('Continue');
 
   await restartApp(context);
 

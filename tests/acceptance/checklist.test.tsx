@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { getLabels, openTab, press, swipeTask } from '@tests/support/userActions';
+import { getLabels, openTab, pressControl, swipeTask } from '@tests/support/userActions';
 
 const PHASE_TITLES = [
   'Immediate Actions',
@@ -13,14 +13,14 @@ const PHASE_TITLES = [
 test('check 1: a fresh install shows 0% and four phases of template tasks', async () => {
   await launchApp({ plans: [] });
 
-  await press('Continue');
+  await pressControl('Continue');
   expect(screen.getByText('0%')).toBeVisible();
 
   await openTab('Checklist');
   for (const title of PHASE_TITLES) {
     expect(screen.getByLabelText(new RegExp(`^${title}, 0 of [1-9]`))).toBeVisible();
     // Collapsing the phase brings the next one into the list's rendered window.
-    await press(new RegExp(`^${title}`));
+    await pressControl(new RegExp(`^${title}`));
   }
 });
 
@@ -29,8 +29,8 @@ test('check 2: checking 2 of 4 tasks updates the phase and the overall completio
   await launchApp({ tasks: [...immediateTasks, createTask({ phase: 'admin' })] });
   await openTab('Checklist');
 
-  await press('A', 'checkbox');
-  await press('C', 'checkbox');
+  await pressControl('A', 'checkbox');
+  await pressControl('C', 'checkbox');
 
   expect(screen.getByText('2 of 4')).toBeVisible();
   await openTab('Home');
@@ -45,6 +45,6 @@ test('check 3: Undo returns a swiped task to the same position', async () => {
   await swipeTask(tasks[1]);
   expect(getLabels('checkbox')).toEqual(['A', 'C']);
 
-  await press('Undo');
+  await pressControl('Undo');
   expect(getLabels('checkbox')).toEqual(['A', 'B', 'C']);
 });

@@ -6,7 +6,7 @@ import {
   pickReceipt,
 } from '@tests/support/expenseActions';
 import { createPhotoFile, createPlan } from '@tests/support/factories';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 import { Circle } from 'react-native-svg';
 
 import { PALETTES } from '@/lib/design/colors';
@@ -26,9 +26,9 @@ function getSlices() {
 
 test('check 4: 4,100 of a 5,000 budget turns the bar amber and shows the banner', async () => {
   await launchExpenses();
-  await press('Set budget');
+  await pressControl('Set budget');
   await fillField('Total budget', '5,000');
-  await press('Save');
+  await pressControl('Save');
 
   await addExpense('3,000', 'Cremation');
   await addExpense('1,100', 'Venue');
@@ -66,11 +66,11 @@ test('check 12: deleting an expense deletes its receipt file', async () => {
   const { files } = context.platform;
   await fillNewExpense('300', 'Flowers');
   await pickReceipt(context, 'Camera', [createPhotoFile()]);
-  await press('Save');
+  await pressControl('Save');
   expect(files.listPrivatePaths()).toEqual([expect.stringMatching(/^receipts\/.+\.jpg$/)]);
 
-  await press(/^Flowers, \$300\.00/);
-  await press('Delete expense');
+  await pressControl(/^Flowers, \$300\.00/);
+  await pressControl('Delete expense');
   await pressDialogButton(context, 'Delete');
 
   expect(screen.getByText('No expenses yet')).toBeVisible();

@@ -4,16 +4,16 @@ import { createPdfFile } from '@tests/support/factories';
 import { renderApp } from '@tests/support/launchApp';
 import { launchAtDocument, revokeLink, waitForText } from '@tests/support/shareLinkActions';
 import { createShareContext, getUrlStatus } from '@tests/support/shareLinkContext';
-import { fillField, openTab, press } from '@tests/support/userActions';
+import { fillField, openTab, pressControl } from '@tests/support/userActions';
 
 async function addDocumentWithTags(context, file, tagsText) {
   context.platform.pickers.queueResult([file]);
   await openTab('Documents');
-  await press('Add document');
-  await press('Files');
-  await press('Edit details');
+  await pressControl('Add document');
+  await pressControl('Files');
+  await pressControl('Edit details');
   await fillField('Tags', tagsText);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('check 9: the copied link opens the PDF until it is revoked', async () => {
@@ -22,7 +22,7 @@ test('check 9: the copied link opens the PDF until it is revoked', async () => {
   await renderApp(context.platform);
   await addDocumentWithTags(context, pdfFile, 'legal, original');
 
-  await press('Create link');
+  await pressControl('Create link');
   await waitForText('Link copied');
   const url = context.platform.clipboard.text;
   const response = await sendHttpRequest(url);
@@ -41,7 +41,7 @@ test('check 10: offline, Create link asks for a connection and records no link',
   context.platform.network.setOffline(true);
   await launchAtDocument(context);
 
-  await press('Create link');
+  await pressControl('Create link');
 
   await waitForText('Needs internet connection');
   expect(readRows(context, 'shareLinks')).toEqual([]);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createVendor } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, getLabels, openTab, press } from '@tests/support/userActions';
+import { fillField, getLabels, openTab, pressControl } from '@tests/support/userActions';
 import { Platform } from 'react-native';
 
 function getListedVendorNames() {
@@ -11,14 +11,14 @@ function getListedVendorNames() {
 test('check 7: a vendor without a phone has Call disabled, while Map and Website work', async () => {
   const { platform } = await launchApp();
   await openTab('Vendors');
-  await press('Add vendor');
+  await pressControl('Add vendor');
   await fillField('Name', 'Grace Church');
   await fillField('Website', 'grace.example');
   await fillField('Address', '12 Elm St');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Map of Grace Church');
-  await press('Website of Grace Church');
+  await pressControl('Map of Grace Church');
+  await pressControl('Website of Grace Church');
 
   expect(screen.getByRole('button', { name: 'Call Grace Church' })).toBeDisabled();
   expect(platform.linking.openedUrls).toEqual([
@@ -43,7 +43,7 @@ test('check 8: search lists the matching vendor, and Preferred lists the starred
   await fillField('Search name, city or notes', 'deli');
   expect(getListedVendorNames()).toEqual(['Elm Street Deli']);
 
-  await press('Clear search');
-  await press('Preferred', 'checkbox');
+  await pressControl('Clear search');
+  await pressControl('Preferred', 'checkbox');
   expect(getListedVendorNames()).toEqual(['Oak Hill Chapel']);
 });

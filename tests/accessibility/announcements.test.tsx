@@ -1,7 +1,7 @@
 import { addExpense, launchExpenses } from '@tests/support/expenseActions';
 import { createPlan, createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, openTab, press, swipeTask } from '@tests/support/userActions';
+import { fillField, openTab, pressControl, swipeTask } from '@tests/support/userActions';
 import { AccessibilityInfo } from 'react-native';
 
 function getAnnouncements() {
@@ -35,10 +35,10 @@ test('a toast is announced', async () => {
 
 test('a field error is announced', async () => {
   await launchExpenses();
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillField('Amount', '300');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getAnnouncements()).toEqual(['Choose a category.']);
 });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchExpenses } from '@tests/support/expenseActions';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 import { AccessibilityInfo, Dimensions, ScrollView, TextInput, View } from 'react-native';
 
 const SMALL_WINDOW = { width: 320, height: 568, scale: 2, fontScale: 1 };
@@ -18,9 +18,9 @@ function getFocusedLabels() {
 
 async function saveExpenseWithoutCategory() {
   await launchExpenses();
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillField('Amount', '300');
-  await press('Save');
+  await pressControl('Save');
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -45,20 +45,20 @@ describe('a failed validation', () => {
 
   test('focuses an invalid text field', async () => {
     await launchExpenses();
-    await press('Add expense');
+    await pressControl('Add expense');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getFocusedLabels()).toContain('Amount');
   });
 
   test('scrolls back to an invalid text field that already has the focus', async () => {
     await launchExpenses();
-    await press('Add expense');
+    await pressControl('Add expense');
     TextInput.prototype.isFocused.mockReturnValueOnce(true);
     mockFieldTop(32);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true });
   });
@@ -68,7 +68,7 @@ describe('a new expense on a small phone', () => {
   beforeEach(async () => {
     await launchExpenses();
     act(() => Dimensions.set({ window: SMALL_WINDOW }));
-    await press('Add expense');
+    await pressControl('Add expense');
   });
 
   test('opens without the keypad, which would cover the categories', () => {
@@ -76,7 +76,7 @@ describe('a new expense on a small phone', () => {
   });
 
   test('opens the keypad once a category is chosen', async () => {
-    await press('Flowers', 'radio');
+    await pressControl('Flowers', 'radio');
 
     expect(getFocusedLabels()).toEqual(['Amount']);
   });

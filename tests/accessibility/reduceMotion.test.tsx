@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { openTab, press, swipeTask } from '@tests/support/userActions';
+import { openTab, pressControl, swipeTask } from '@tests/support/userActions';
 import { AccessibilityInfo } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
@@ -27,7 +27,7 @@ describe.each([
     withTiming.mockClear();
 
     await openTab('Checklist');
-    await press(task.title, 'checkbox');
+    await pressControl(task.title, 'checkbox');
     await swipeTask(task, -40);
     await openTab('Home');
 
@@ -36,8 +36,8 @@ describe.each([
   });
 
   test(`pages and forms open with the animation "${expected.stack}"`, async () => {
-    await press('Settings');
-    await press('Plan details');
+    await pressControl('Settings');
+    await pressControl('Plan details');
 
     const animations = screen
       .UNSAFE_getAllByType(ScreenStackItem)
@@ -46,14 +46,14 @@ describe.each([
   });
 
   test(`a sheet opens with the animation "${expected.sheet}"`, async () => {
-    await press('988 crisis line');
+    await pressControl('988 crisis line');
 
     expect(screen.UNSAFE_getByType('Modal').props.animationType).toBe(expected.sheet);
   });
 
   test(`an option picker opens with the animation "${expected.picker}"`, async () => {
-    await press(/^Next step/);
-    await press(/^Assigned to/);
+    await pressControl(/^Next step/);
+    await pressControl(/^Assigned to/);
 
     expect(screen.UNSAFE_getByType('Modal').props.animationType).toBe(expected.picker);
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '@tests/support/launchApp';
-import { getTabs, openTab, press } from '@tests/support/userActions';
+import { getTabs, openTab, pressControl } from '@tests/support/userActions';
 
 import { FIRST_RUN_ROUTES, PLAN_ROUTES } from '@/navigation/stackRoutes';
 
@@ -29,8 +29,8 @@ describe.each([...Object.keys(ROUTE_PARAMS), ...TAB_NAMES])('%s', (routeName) =>
   });
 
   test('the 988 button dials', async () => {
-    await press('988 crisis line');
-    await press('Call 988');
+    await pressControl('988 crisis line');
+    await pressControl('Call 988');
 
     expect(context.platform.linking.openedUrls).toEqual(['tel:988']);
   });
@@ -50,7 +50,7 @@ test.each([
 ])('the controls of %s are accessible', async (_state, routeName, buttonLabels) => {
   await launchAtRoute(routeName);
 
-  for (const label of buttonLabels) await press(label);
+  for (const label of buttonLabels) await pressControl(label);
 
   expect(findControlViolations()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { createTask } from '@tests/support/factories';
 import { launchApp, renderApp } from '@tests/support/launchApp';
 import { waitForText } from '@tests/support/shareLinkActions';
 import { createShareContext, getUrlStatus } from '@tests/support/shareLinkContext';
-import { openTab, press } from '@tests/support/userActions';
+import { openTab, pressControl } from '@tests/support/userActions';
 
 /** Types without a tap, so it throws unless a field has taken the focus by itself. */
 function typeInFocusedField(text) {
@@ -18,7 +18,7 @@ describe('from the Dashboard', () => {
   test('the next step opens in 1 tap', async () => {
     await launchApp({ tasks: [createTask({ templateKey: 'make-first-call' })] });
 
-    await press(/^Next step/);
+    await pressControl(/^Next step/);
 
     expect(screen.getByRole('heading', { name: 'What to do' })).toBeVisible();
   });
@@ -26,8 +26,8 @@ describe('from the Dashboard', () => {
   test('the 988 dialer opens in 2 taps', async () => {
     const { platform } = await launchApp();
 
-    await press('988 crisis line');
-    await press('Call 988');
+    await pressControl('988 crisis line');
+    await pressControl('Call 988');
 
     expect(platform.linking.openedUrls).toEqual(['tel:988']);
   });
@@ -36,10 +36,10 @@ describe('from the Dashboard', () => {
     const context = await launchApp();
 
     await openTab('Expenses');
-    await press('Add expense');
+    await pressControl('Add expense');
     await typeInFocusedField('300');
-    await press('Flowers', 'radio');
-    await press('Save');
+    await pressControl('Flowers', 'radio');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([{ amountMinorUnits: 30_000 }]);
   });
@@ -49,8 +49,8 @@ describe('from the Dashboard', () => {
     await renderApp(context.platform);
 
     await openTab('Documents');
-    await press(/^Death certificate/);
-    await press('Create link');
+    await pressControl(/^Death certificate/);
+    await pressControl('Create link');
 
     await waitForText('Link copied');
     expect(await getUrlStatus(context.platform.clipboard.text)).toBe(200);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, renderApp } from '@tests/support/launchApp';
-import { press } from '@tests/support/userActions';
+import { pressControl } from '@tests/support/userActions';
 import { MarkdownIt } from 'react-native-markdown-display';
 
 import { ARTICLES } from '@/content/articles';
@@ -28,9 +28,9 @@ test('parses no article until one is opened', async () => {
   const [article] = ARTICLES;
 
   await launchApp();
-  await press(/^Resources/);
+  await pressControl(/^Resources/);
   expect(parseMarkdown).not.toHaveBeenCalled();
 
-  await press(new RegExp(`^${article.title}`));
+  await pressControl(new RegExp(`^${article.title}`));
   expect(parseMarkdown).toHaveBeenCalled();
 });

@@ -8,7 +8,7 @@ import {
 } from '@tests/support/backups';
 import { readRows } from '@tests/support/createTestContext';
 import { launchApp, renderApp } from '@tests/support/launchApp';
-import { getTabs, press } from '@tests/support/userActions';
+import { getTabs, pressControl } from '@tests/support/userActions';
 import { unzipEntries, zipEntries } from '@tests/support/zipArchives';
 
 /** A phone lacks these globals or has a partial version. The presets supply Expo's streams. */
@@ -30,14 +30,14 @@ beforeAll(() => {
 
 async function openBackupScreen(context) {
   await renderApp(context.platform);
-  await press('Settings');
-  await press(/^Back up this plan,/);
+  await pressControl('Settings');
+  await pressControl(/^Back up this plan,/);
   return context;
 }
 
 async function chooseBackup(context, bytes) {
   context.platform.pickers.queueResult([{ name: 'plan.bin', mimeType: null, bytes }]);
-  await press('Choose a backup');
+  await pressControl('Choose a backup');
 }
 
 function createLargePlanContext() {
@@ -57,13 +57,13 @@ function advanceTransfer() {
 test('a plan that is backed up comes back whole on an empty install', async () => {
   const oldPhone = await openBackupScreen(await createFullPlanContext({ text: 'José' }));
   expect(screen.getByText(/^Anyone with the file can read it/)).toBeOnTheScreen();
-  await press('Back up this plan');
+  await pressControl('Back up this plan');
   const [sharedFile] = oldPhone.platform.sharing.sharedFiles;
   expect(sharedFile.fileName).toBe('Rosemary backup 2027-01-07 José.zip');
   screen.unmount();
 
   const newPhone = await launchApp({ plans: [] });
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   await chooseBackup(newPhone, sharedFile.bytes);
 
   expect(screen.getByText('The plan is restored')).toBeOnTheScreen();
@@ -76,8 +76,8 @@ test('a backup that was zipped again is added from Settings beside the current p
   const deflatedBytes = zipEntries(await unzipEntries((await backUpPlan(oldPhone)).bytes));
   const newPhone = await launchApp();
 
-  await press('Settings');
-  await press('Restore from a backup');
+  await pressControl('Settings');
+  await pressControl('Restore from a backup');
   await chooseBackup(newPhone, deflatedBytes);
 
   expect(readRows(newPhone, 'plans').map(({ name }) => name)).toEqual(['Plan for Dad', 'Mom']);
@@ -86,18 +86,18 @@ test('a backup that was zipped again is added from Settings beside the current p
 
 test('the date is recorded only when the user confirms that the file was saved', async () => {
   const context = await openBackupScreen(await createFullPlanContext());
-  await press('Back up this plan');
+  await pressControl('Back up this plan');
   expect(readRows(context, 'plans')[0].lastBackupAt).toBeNull();
 
-  await press('Yes, it is saved');
+  await pressControl('Yes, it is saved');
 
   expect(screen.getByRole('button', { name: /^Back up this plan,.*Today/ })).toBeOnTheScreen();
 });
 
 test('the share sheet can be opened again', async () => {
   const context = await openBackupScreen(await createFullPlanContext());
-  await press('Back up this plan');
-  await press('Save or send it again');
+  await pressControl('Back up this plan');
+  await pressControl('Save or send it again');
 
   expect(context.platform.sharing.sharedFiles).toHaveLength(2);
 });
@@ -106,7 +106,7 @@ test('a file that is no longer on the phone is named', async () => {
   const { platform } = await openBackupScreen(await createFullPlanContext({ text: 'Will' }));
   await platform.files.deleteFile(platform.files.getPrivateUri(DOCUMENT_PATH));
 
-  await press('Back up this plan');
+  await pressControl('Back up this plan');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/1 file could not be included.*“Will”/);
 });
@@ -118,7 +118,7 @@ test('a restore names the files that the backup could not include', async () => 
   const { bytes } = await backUpPlan(oldPhone);
   const newPhone = await launchApp({ plans: [] });
 
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   await chooseBackup(newPhone, bytes);
 
   expect(newPhone.platform.dialogs.getOpenDialog()).toMatchObject({
@@ -130,11 +130,11 @@ test('a restore names the files that the backup could not include', async () => 
 test.each(['Cancel', 'Back'])('%s stops a backup, which leaves no file', async (buttonName) => {
   const { platform } = await openBackupScreen(await createLargePlanContext());
   slowDownTransfers();
-  await press('Back up this plan');
+  await pressControl('Back up this plan');
   await advanceTransfer();
   expect(screen.getByRole('progressbar', { name: /^Making your backup, [1-9]/ })).toBeOnTheScreen();
 
-  await press(buttonName);
+  await pressControl(buttonName);
   await advanceTransfer();
 
   expect(platform.sharing.sharedFiles).toEqual([]);
@@ -146,11 +146,11 @@ test('Cancel stops a restore, which changes nothing', async () => {
   const { bytes } = await backUpPlan(await createLargePlanContext());
   const context = await launchApp({ plans: [] });
   const stateBefore = readDeviceState(context);
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   slowDownTransfers();
   await chooseBackup(context, bytes);
 
-  await press('Cancel');
+  await pressControl('Cancel');
   await advanceTransfer();
 
   expect(screen.getByRole('button', { name: 'Choose a backup' })).toBeOnTheScreen();
@@ -162,7 +162,7 @@ test('a damaged backup gets a message that names the cause', async () => {
   bytes[Buffer.from(bytes).indexOf('receipt bytes')] ^= 1;
   const context = await launchApp({ plans: [] });
 
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   await chooseBackup(context, bytes);
 
   expect(context.platform.dialogs.getOpenDialog()).toMatchObject({

@@ -8,7 +8,7 @@ import {
   readTemplateTasks,
   saveAnswers,
 } from '@tests/support/planActions';
-import { press } from '@tests/support/userActions';
+import { pressControl } from '@tests/support/userActions';
 
 const QUESTION = 'Has the funeral taken place?';
 const SEVEN_DAYS_AGO = '2026-12-31';
@@ -27,7 +27,7 @@ test('does not ask in the first week', async () => {
 test('one tap marks the steps before the funeral done and leaves the essentials open', async () => {
   const context = await completeFirstRun(EIGHT_DAYS_AGO);
 
-  await press('Yes, mark as done');
+  await pressControl('Yes, mark as done');
 
   expect(readTemplateTasks(context)).toMatchObject({
     'make-first-call': { done: true },
@@ -41,9 +41,9 @@ test('one tap marks the steps before the funeral done and leaves the essentials 
 
 test('answering the questions afterwards adds only steps that follow the funeral', async () => {
   const context = await completeFirstRun(EIGHT_DAYS_AGO);
-  await press('Yes, mark as done');
+  await pressControl('Yes, mark as done');
 
-  await press('Answer questions');
+  await pressControl('Answer questions');
   await answerQuestion(/burial or a cremation/, 'Cremation');
   await saveAnswers(context);
 
@@ -53,21 +53,21 @@ test('answering the questions afterwards adds only steps that follow the funeral
 
 test('Undo reopens only the steps that the tap marked done', async () => {
   const context = await completeFirstRun(EIGHT_DAYS_AGO);
-  await press(/^Next step/);
-  await press('Mark done');
-  await press('Yes, mark as done');
+  await pressControl(/^Next step/);
+  await pressControl('Mark done');
+  await pressControl('Yes, mark as done');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(readDoneTasks(context)).toMatchObject([{ templateKey: 'make-first-call' }]);
 });
 
 test('the question returns after Undo', async () => {
   await completeFirstRun(EIGHT_DAYS_AGO);
-  await press('Yes, mark as done');
+  await pressControl('Yes, mark as done');
   expect(screen.queryByText(QUESTION)).toBeNull();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText(QUESTION)).toBeVisible();
 });
@@ -75,7 +75,7 @@ test('the question returns after Undo', async () => {
 test('"Not yet" changes no task and hides the question, also after a restart', async () => {
   const context = await completeFirstRun(EIGHT_DAYS_AGO);
 
-  await press('Not yet');
+  await pressControl('Not yet');
   await restartApp(context);
 
   expect(screen.queryByText(QUESTION)).toBeNull();
@@ -86,7 +86,7 @@ test('a failed write is reported and offers no Undo', async () => {
   const context = await completeFirstRun(EIGHT_DAYS_AGO);
   const restoreWrites = failWrites(context);
 
-  await press('Yes, mark as done');
+  await pressControl('Yes, mark as done');
   restoreWrites();
 
   expect(context.platform.dialogs.getOpenDialog().title).toBe('The steps could not be marked done');

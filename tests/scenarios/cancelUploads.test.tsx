@@ -3,7 +3,7 @@ import { waitUntil } from '@tests/support/launchApp';
 import { openSetting, pressRowAction } from '@tests/support/planActions';
 import { launchAtDocument, submitErase } from '@tests/support/shareLinkActions';
 import { createShareContext } from '@tests/support/shareLinkContext';
-import { openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 let context;
 let uploadSignal;
@@ -16,18 +16,18 @@ beforeEach(async () => {
     .spyOn(context.platform.http, 'uploadFile')
     .mockReturnValue(new Promise(() => undefined));
   await launchAtDocument(context);
-  await press('Create link');
+  await pressControl('Create link');
   await waitUntil(() => expect(uploadFile).toHaveBeenCalled());
   uploadSignal = uploadFile.mock.lastCall[0].signal;
 });
 
 async function returnHome() {
-  await press('Back');
+  await pressControl('Back');
   await openTab('Home');
 }
 
 test('deleting a document cancels its upload', async () => {
-  await press('Delete document');
+  await pressControl('Delete document');
 
   await pressDialogButton(context, 'Delete');
 

@@ -3,7 +3,7 @@ import { createExpense, createPayment, PLAN_ID } from '@tests/support/factories'
 import { launchApp } from '@tests/support/launchApp';
 import { openComparison } from '@tests/support/quoteActions';
 import { createQuoteSummary, getQuoteRows } from '@tests/support/quoteFactories';
-import { fillField, openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 import { readLedger } from '@/storage/readLedger';
 
@@ -19,14 +19,14 @@ function readDollars(context) {
 async function launchChosenVendor(payments = []) {
   const context = await launchApp({ ...getQuoteRows([quote]), expenses: [bill], payments });
   await openTab('Vendors');
-  await press('Oak Hill, Funeral home');
+  await pressControl('Oak Hill, Funeral home');
   return context;
 }
 
 async function addVendorExpense(amountText) {
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillField('Amount', amountText);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test.each([
@@ -40,11 +40,11 @@ test.each([
     payments: [createPayment(deposit)],
   });
   await openComparison();
-  await press('Choose this quote');
+  await pressControl('Choose this quote');
   expect(screen.getByRole('button', { name: 'Add to expenses' })).toBeDisabled();
 
-  await press(answer, 'radio');
-  await press('Add to expenses');
+  await pressControl(answer, 'radio');
+  await pressControl('Add to expenses');
 
   expect(readDollars(context)).toEqual({ total, paid: 500 });
 });
@@ -76,8 +76,8 @@ test.each([
   ['Delete, but keep the $3,000', 3000],
 ])('deleting the chosen vendor follows the answer "%s"', async (answer, total) => {
   const context = await launchChosenVendor();
-  await press('Vendor options');
-  await press('Delete vendor');
+  await pressControl('Vendor options');
+  await pressControl('Delete vendor');
 
   await pressDialogButton(context, answer);
 
@@ -87,8 +87,8 @@ test.each([
 
 test('deleting the chosen quote and its unpaid balance keeps the deposit', async () => {
   const context = await launchChosenVendor([createPayment(bill, { amountMinorUnits: 50_000 })]);
-  await press(/^Cremation with service/);
-  await press('Delete quote');
+  await pressControl(/^Cremation with service/);
+  await pressControl('Delete quote');
 
   await pressDialogButton(context, 'Delete and remove the $2,500');
 

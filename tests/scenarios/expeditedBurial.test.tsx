@@ -6,11 +6,11 @@ import {
   readTemplateTasks,
   saveAnswers,
 } from '@tests/support/planActions';
-import { press } from '@tests/support/userActions';
+import { pressControl } from '@tests/support/userActions';
 
 async function planJewishBurial({ dateOfDeath = TODAY, expeditedFuneralAnswer = 'Yes' } = {}) {
   const context = await completeFirstRun(dateOfDeath);
-  await press('Answer questions');
+  await pressControl('Answer questions');
   await answerQuestion(/burial or a cremation/, 'Burial');
   await answerQuestion(/faith or tradition/, 'Jewish');
   await answerQuestion(/within a day or two/, expeditedFuneralAnswer);

@@ -16,7 +16,7 @@ import {
   fillField,
   getLabels,
   openTab,
-  press,
+  pressControl,
   pressDialogButton,
   swipeTask,
 } from '@tests/support/userActions';
@@ -30,7 +30,7 @@ const plans = [createPlan(), secondPlan];
 
 async function switchToPlan(name) {
   await openSetting('Plans');
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
 }
 
 async function deletePlan(context, name) {
@@ -43,9 +43,9 @@ test('a new plan opens on its own Dashboard, with no records of the first', asyn
   await launchApp({ vendors: [createVendor()], expenses: [createExpense()] });
   await openSetting('Plans');
 
-  await press('New plan');
+  await pressControl('New plan');
   await fillField('Plan name', 'Plan for Mom');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('heading', { name: 'Plan for Mom' })).toBeVisible();
   expect(screen.getByLabelText('Vendors, 0 contacts')).toBeVisible();
@@ -56,9 +56,9 @@ test('a new plan can copy the vendors of another', async () => {
   const context = await launchApp({ vendors: [createVendor()] });
   await openSetting('Plans');
 
-  await press('New plan');
-  await press('Plan for Dad (1 vendor)', 'radio');
-  await press('Save');
+  await pressControl('New plan');
+  await pressControl('Plan for Dad (1 vendor)', 'radio');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Vendors, 1 contact')).toBeVisible();
   expect(readRows(context, 'vendors')).toHaveLength(2);
@@ -101,7 +101,7 @@ test('an Undo does not survive a switch', async () => {
   await openSetting('Plans');
   expect(screen.getByLabelText('Undo')).toBeVisible();
 
-  await press('Plan for Mom', 'radio');
+  await pressControl('Plan for Mom', 'radio');
 
   expect(screen.queryByLabelText('Undo')).toBeNull();
 });

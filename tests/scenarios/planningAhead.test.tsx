@@ -17,7 +17,7 @@ import {
   readTemplateTasks,
   saveAnswers,
 } from '@tests/support/planActions';
-import { fillField, pickDate, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pickDate, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 import { PHASES } from '@/lib/types/task';
 
@@ -25,7 +25,7 @@ async function recordDeath(context) {
   await openSetting('A death has occurred');
   await fillField('Person’s name', 'Ruth Adler');
   await pickDate('Date of death', TODAY);
-  await press('Continue');
+  await pressControl('Continue');
   await pressDialogButton(context, 'OK');
 }
 
@@ -40,7 +40,7 @@ test('a plan made ahead has at least 20 undated tasks across the four phases', a
 test('the questions address the planner and do not ask about a death', async () => {
   await completeFirstRun(null);
 
-  await press('Answer questions');
+  await pressControl('Answer questions');
 
   expect(screen.getByText('Would you like burial or cremation?')).toBeVisible();
   expect(screen.queryByText('Which best describes the death?')).toBeNull();
@@ -83,9 +83,9 @@ test('after a death an overdue planning task is not the next step', async () => 
 
 test('a wish for body donation reaches the checklist after a death', async () => {
   const context = await completeFirstRun(null);
-  await press('Wishes and key facts');
-  await press(/^Body donation/, 'radio');
-  await press('Back');
+  await pressControl('Wishes and key facts');
+  await pressControl(/^Body donation/, 'radio');
+  await pressControl('Back');
 
   await recordDeath(context);
 
@@ -94,9 +94,9 @@ test('a wish for body donation reaches the checklist after a death', async () =>
 
 test('recording a death keeps the notes on a planning task', async () => {
   const context = await completeFirstRun(null);
-  await press(/^Next step/);
+  await pressControl(/^Next step/);
   await fillField('Notes', 'Call Anna first');
-  await press('Save');
+  await pressControl('Save');
 
   await recordDeath(context);
 
@@ -122,7 +122,7 @@ test('recording a death keeps vendors, expenses and documents', async () => {
 describe('with cremation chosen ahead', () => {
   async function chooseCremationAndRecordDeath() {
     const context = await completeFirstRun(null);
-    await press('Answer questions');
+    await pressControl('Answer questions');
     await answerQuestion(/burial or cremation/, 'Cremation');
     await saveAnswers(context);
     await recordDeath(context);
@@ -138,7 +138,7 @@ describe('with cremation chosen ahead', () => {
   test('the questions are offered again, with the answer selected', async () => {
     await chooseCremationAndRecordDeath();
 
-    await press('Answer questions');
+    await pressControl('Answer questions');
 
     expect(getAnswerChip(/burial or a cremation/, 'Cremation')).toBeChecked();
   });

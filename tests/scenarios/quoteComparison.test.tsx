@@ -3,16 +3,16 @@ import { readRows } from '@tests/support/createTestContext';
 import { createPlan } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
 import { openComparison, toggleItemStatus } from '@tests/support/quoteActions';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 
 async function startQuote(vendorName) {
   await fillField('Type the funeral home’s name', vendorName);
-  await press(`Add “${vendorName}”`);
+  await pressControl(`Add “${vendorName}”`);
 }
 
 async function savePrices(pricesByLabel) {
   for (const [label, price] of Object.entries(pricesByLabel)) await fillField(label, price);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('a family calls three funeral homes, fills in a missing price and chooses one', async () => {
@@ -20,7 +20,7 @@ test('a family calls three funeral homes, fills in a missing price and chooses o
   await openComparison();
 
   await startQuote('Oak Hill');
-  await press(/^Cremation with service/);
+  await pressControl(/^Cremation with service/);
   await savePrices({ 'Basic services fee': '$1,200', 'Crematory fee': '400', Urn: '100' });
   await startQuote('Riverside');
   await savePrices({ 'Basic services fee': '1250', 'Crematory fee': '375' });
@@ -39,16 +39,16 @@ test('a family calls three funeral homes, fills in a missing price and chooses o
   await savePrices({ 'Package price': '1900' });
   expect(screen.getByText('No lowest quote yet')).toBeVisible();
 
-  await press(/^Riverside, Still to ask: .*urn/);
+  await pressControl(/^Riverside, Still to ask: .*urn/);
   await savePrices({ Urn: '200' });
   expect(screen.getByText('Oak Hill is $125 lower than the next')).toBeVisible();
 
-  await press('Choose a quote');
-  await press('Oak Hill · $1,700', 'radio');
+  await pressControl('Choose a quote');
+  await pressControl('Oak Hill · $1,700', 'radio');
   expect(screen.getByText('$3,300 left of your $5,000 budget')).toBeVisible();
   expect(readRows(context, 'expenses')).toEqual([]);
 
-  await press('Add to expenses');
+  await pressControl('Add to expenses');
   const [{ id: quoteId, vendorId }] = readRows(context, 'quotes');
   expect(readRows(context, 'expenses')).toMatchObject([
     { amountMinorUnits: 170_000, quoteId, vendorId },

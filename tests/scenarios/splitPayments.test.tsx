@@ -6,32 +6,32 @@ import {
   openWhoPaid,
 } from '@tests/support/expenseActions';
 import { restartApp } from '@tests/support/launchApp';
-import { fillField, openTab, press } from '@tests/support/userActions';
+import { fillField, openTab, pressControl } from '@tests/support/userActions';
 
 test('one relative pays a deposit, two split the balance, and insurance repays part', async () => {
   const context = await launchExpenses();
 
   await fillNewExpense('6,000', 'Funeral home');
-  await press('Deposit or split payment');
+  await pressControl('Deposit or split payment');
   await fillField('Payment 1', '1,500');
   await enterPayer('Maria');
-  await press('Save');
+  await pressControl('Save');
   await openWhoPaid();
   expect(screen.getByLabelText('Still owed to vendors, $4,500.00')).toBeVisible();
 
-  await press('Funeral home, $4,500.00, Today, Part of $6,000');
-  await press('Add a payment');
+  await pressControl('Funeral home, $4,500.00, Today, Part of $6,000');
+  await pressControl('Add a payment');
   await fillField('Payment 2', '2,999.99');
   await enterPayer('Daniel');
-  await press('Add a payment');
+  await pressControl('Add a payment');
   expect(screen.getByLabelText('Payment 3')).toHaveDisplayValue('1500.01');
   await enterPayer('maria');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Record a repayment to Maria');
+  await pressControl('Record a repayment to Maria');
   await fillField('Amount', '1,000');
-  await press('Insurance', 'radio');
-  await press('Save');
+  await pressControl('Insurance', 'radio');
+  await pressControl('Save');
 
   await restartApp(context);
   await openTab('Expenses');

@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { createPerson, createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, getLabels, openTab, press } from '@tests/support/userActions';
+import { fillField, getLabels, openTab, pressControl } from '@tests/support/userActions';
 
 async function assignTask(title, name) {
-  await press(title);
-  await press(/^Assigned to/);
+  await pressControl(title);
+  await pressControl(/^Assigned to/);
   await fillField('Type a name', name);
   fireEvent(screen.getByLabelText('Type a name'), 'submitEditing');
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('the filter shows only the tasks assigned to a newly named person', async () => {
@@ -17,7 +17,7 @@ test('the filter shows only the tasks assigned to a newly named person', async (
   await openTab('Checklist');
 
   await assignTask('B', 'Maria');
-  await press('Maria', 'radio');
+  await pressControl('Maria', 'radio');
 
   expect(getLabels('checkbox')).toEqual(['B']);
 });
@@ -46,8 +46,8 @@ test('sends a person their open tasks as plain text, without notes', async () =>
   });
   await openTab('Checklist');
 
-  await press('Maria', 'radio');
-  await press('Send open tasks to Maria');
+  await pressControl('Maria', 'radio');
+  await pressControl('Send open tasks to Maria');
 
   expect(platform.sharing.sharedTexts).toEqual([
     'Plan for Dad: tasks for Maria\n\n- Feed the cat\n- Order flowers (due Jan 9, 2027)',

@@ -13,14 +13,14 @@ import {
   getLabels,
   getTabs,
   openTab,
-  press,
+  pressControl,
   swipeTask,
 } from '@tests/support/userActions';
 
 import { findTaskTemplate } from '@/content/tasks';
 
 async function answerVeteranCremation(context) {
-  await press('Answer questions');
+  await pressControl('Answer questions');
   await answerQuestion(/burial or a cremation/, 'Cremation');
   await answerQuestion(/US military/, 'Yes');
   return saveAnswers(context);
@@ -29,7 +29,7 @@ async function answerVeteranCremation(context) {
 async function openTemplateTask(templateKey) {
   const { title } = findTaskTemplate(templateKey);
   const context = await launchApp({ tasks: [createTask({ templateKey, title })] });
-  await press(/^Next step/);
+  await pressControl(/^Next step/);
   return context;
 }
 
@@ -74,12 +74,12 @@ test('a swiped template task does not return when the answers change', async () 
 test('an edited template task stays when an answer would remove it', async () => {
   const context = await completeFirstRun(TODAY);
   await openTab('Checklist');
-  await press(/^Check on anyone who relied on them/);
+  await pressControl(/^Check on anyone who relied on them/);
   await fillField('Title', 'Feed the cat');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Checklist options');
-  await press('Tailor the checklist');
+  await pressControl('Checklist options');
+  await pressControl('Tailor the checklist');
   await answerQuestion(/depend on them/, 'No');
   await saveAnswers(context);
 
@@ -97,7 +97,7 @@ test('a task says what to do and why it matters', async () => {
 test('a call button dials the agency', async () => {
   const { platform } = await openTemplateTask('consider-national-cemetery');
 
-  await press('Call the VA scheduling office');
+  await pressControl('Call the VA scheduling office');
 
   expect(platform.linking.openedUrls).toEqual(['tel:8005351117']);
 });
@@ -105,7 +105,7 @@ test('a call button dials the agency', async () => {
 test('an article button opens the article', async () => {
   await openTemplateTask('consider-national-cemetery');
 
-  await press('Read about VA burial');
+  await pressControl('Read about VA burial');
 
   expect(screen.getByRole('heading', { name: 'Burial for veterans' })).toBeVisible();
 });
@@ -113,7 +113,7 @@ test('an article button opens the article', async () => {
 test('a section button opens the section', async () => {
   await openTemplateTask('find-discharge-papers');
 
-  await press('Open documents');
+  await pressControl('Open documents');
 
   expect(getTabs('Documents')[0]).toBeSelected();
 });

@@ -1,12 +1,12 @@
 import { flushUpdates, launchApp } from './launchApp';
 import { writePrivateFile } from './shareLinkContext';
-import { openTab, press } from './userActions';
+import { openTab, pressControl } from './userActions';
 
 /** On the Documents tab, adds `pickResult` (files, or `'denied'`) from the source `sourceLabel`. */
 export async function addDocuments(context, pickResult, sourceLabel = 'Files') {
   context.platform.pickers.queueResult(pickResult);
-  await press('Add document');
-  await press(sourceLabel);
+  await pressControl('Add document');
+  await pressControl(sourceLabel);
   await flushUpdates();
 }
 
@@ -15,6 +15,6 @@ export async function launchWithOpenDocument(document, rows = {}) {
   const context = await launchApp({ documents: [document], ...rows });
   writePrivateFile(context, document.localPath);
   await openTab('Documents');
-  await press(new RegExp(`^${document.title},`));
+  await pressControl(new RegExp(`^${document.title},`));
   return context;
 }

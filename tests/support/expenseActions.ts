@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { flushUpdates, launchApp } from './launchApp';
-import { fillField, openTab, press } from './userActions';
+import { fillField, openTab, pressControl } from './userActions';
 
 /** Launches the app on `rows` and opens the Expenses tab. */
 export async function launchExpenses(rows = {}, platformOptions = {}) {
@@ -11,14 +11,14 @@ export async function launchExpenses(rows = {}, platformOptions = {}) {
 }
 
 export async function fillNewExpense(amountText, categoryLabel) {
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillField('Amount', amountText);
-  await press(categoryLabel, 'radio');
+  await pressControl(categoryLabel, 'radio');
 }
 
 export async function addExpense(amountText, categoryLabel) {
   await fillNewExpense(amountText, categoryLabel);
-  await press('Save');
+  await pressControl('Save');
 }
 
 /** Names the payer in the last "Paid by" field of the form. */
@@ -35,11 +35,11 @@ export async function enterPayer(name) {
 /** `result` is what the picker returns: a list of files, or `'denied'`. */
 export async function pickReceipt(context, sourceLabel, result) {
   context.platform.pickers.queueResult(result);
-  await press(/^Receipt photo or PDF/);
-  await press(sourceLabel);
+  await pressControl(/^Receipt photo or PDF/);
+  await pressControl(sourceLabel);
 }
 
 export async function openWhoPaid() {
-  await press('Expense options');
-  await press('Who paid');
+  await pressControl('Expense options');
+  await pressControl('Who paid');
 }

@@ -4,27 +4,27 @@ import { listTasks } from '@/storage/tasks';
 
 import { readRows } from './createTestContext';
 import { launchApp } from './launchApp';
-import { pickDate, press, pressDialogButton } from './userActions';
+import { pickDate, pressControl, pressDialogButton } from './userActions';
 
 /** Completes first run on a fresh install. A null `dateOfDeath` starts a plan made ahead. */
 export async function completeFirstRun(dateOfDeath) {
   const context = await launchApp({ plans: [] });
-  if (dateOfDeath === null) await press('I’m planning ahead', 'radio');
+  if (dateOfDeath === null) await pressControl('I’m planning ahead', 'radio');
   else await pickDate('Date of death', dateOfDeath);
-  await press('Continue');
+  await pressControl('Continue');
   return context;
 }
 
 /** Opens Settings from the Dashboard and presses the row that has `label`. */
 export async function openSetting(label) {
-  await press('Settings');
-  await press(label);
+  await pressControl('Settings');
+  await pressControl(label);
 }
 
 /** Chooses `actionLabel` in the menu of the person or plan called `name`. */
 export async function pressRowAction(name, actionLabel) {
-  await press(`Options for ${name}`);
-  await press(actionLabel);
+  await pressControl(`Options for ${name}`);
+  await pressControl(actionLabel);
 }
 
 /** `question` is a regular expression that matches part of the question. */
@@ -38,7 +38,7 @@ export function answerQuestion(question, answer) {
 
 /** Saves the questions, closes the dialog that follows and returns its message. */
 export async function saveAnswers(context) {
-  await press('Update checklist');
+  await pressControl('Update checklist');
   const { message } = context.platform.dialogs.getOpenDialog();
   await pressDialogButton(context, 'OK');
   return message;

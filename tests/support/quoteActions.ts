@@ -1,11 +1,11 @@
-import { openTab, press } from './userActions';
+import { openTab, pressControl } from './userActions';
 
 export async function openComparison() {
   await openTab('Vendors');
-  await press(/^Compare/);
+  await pressControl(/^Compare/);
 }
 
 /** Toggles the chip `statusLabel`, "Included" or "Declined", of one item in the quote form. */
 export function toggleItemStatus(itemLabel, statusLabel) {
-  return press(`${itemLabel}, ${statusLabel}`, 'checkbox');
+  return pressControl(`${itemLabel}, ${statusLabel}`, 'checkbox');
 }

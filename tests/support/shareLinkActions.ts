@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, waitUntil } from './launchApp';
-import { fillField, openTab, press, pressDialogButton } from './userActions';
+import { fillField, openTab, pressControl, pressDialogButton } from './userActions';
 
 export function waitForText(text) {
   return waitUntil(() => expect(screen.getByText(text)).toBeOnTheScreen());
@@ -9,7 +9,7 @@ export function waitForText(text) {
 
 export async function openDocument({ title }) {
   await openTab('Documents');
-  await press(new RegExp(`^${title},`));
+  await pressControl(new RegExp(`^${title},`));
 }
 
 /** Launches the app on a context of `createShareContext` and opens its first document. */
@@ -20,16 +20,16 @@ export async function launchAtDocument(context) {
 
 export async function launchAtSettingsPage(context, rowLabel) {
   await renderApp(context.platform);
-  await press('Settings');
-  await press(new RegExp(`^${rowLabel}`));
+  await pressControl('Settings');
+  await pressControl(new RegExp(`^${rowLabel}`));
 }
 
 export async function revokeLink(context, buttonLabel = 'Revoke link') {
-  await press(buttonLabel);
+  await pressControl(buttonLabel);
   await pressDialogButton(context, 'Revoke');
 }
 
 export async function submitErase(confirmation = 'ERASE') {
   await fillField('Type ERASE', confirmation);
-  await press('Erase everything');
+  await pressControl('Erase everything');
 }

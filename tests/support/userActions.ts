@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { flushUpdates } from './launchApp';
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }
@@ -32,7 +32,7 @@ export async function pressDialogButton(context, label) {
 
 /** Opens the date or time field that has `label` and picks the local time `YYYY-MM-DDTHH:mm`. */
 export async function pickDateTime(label, localTime) {
-  await press(new RegExp(`^${label},`));
+  await pressControl(new RegExp(`^${label},`));
   fireEvent(screen.UNSAFE_getByType('DatePicker'), 'confirm', new Date(localTime));
   await flushUpdates();
 }

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, openTab, press } from '@tests/support/userActions';
+import { fillField, openTab, pressControl } from '@tests/support/userActions';
 
 async function addTask(phaseTitle) {
-  await press('Add task');
+  await pressControl('Add task');
   await fillField('Title', 'Feed the cat');
-  await press(phaseTitle, 'radio');
-  await press('Save');
+  await pressControl(phaseTitle, 'radio');
+  await pressControl('Save');
 }
 
 test('a new toast replaces one that has no Undo', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchAtDocument, revokeLink, waitForText } from '@tests/support/shareLinkActions';
 import { createShareContext, getUrlStatus, shareDocument } from '@tests/support/shareLinkContext';
-import { press, pressDialogButton, returnToForeground } from '@tests/support/userActions';
+import { pressControl, pressDialogButton, returnToForeground } from '@tests/support/userActions';
 
 async function launchWithLink() {
   const context = await createShareContext();
@@ -13,7 +13,7 @@ async function launchWithLink() {
 test('Copy link copies the URL', async () => {
   const { context, url } = await launchWithLink();
 
-  await press('Copy link');
+  await pressControl('Copy link');
 
   expect(context.platform.clipboard.text).toBe(url);
 });
@@ -21,7 +21,7 @@ test('Copy link copies the URL', async () => {
 test('Send link hands only the URL to the share sheet', async () => {
   const { context, url } = await launchWithLink();
 
-  await press('Send link');
+  await pressControl('Send link');
 
   expect(context.platform.sharing.sharedTexts).toEqual([url]);
 });
@@ -29,7 +29,7 @@ test('Send link hands only the URL to the share sheet', async () => {
 test('keeps the link when the confirmation is cancelled', async () => {
   const { context, url } = await launchWithLink();
 
-  await press('Revoke link');
+  await pressControl('Revoke link');
   await pressDialogButton(context, 'Cancel');
 
   expect(screen.getByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test('finishes a queued revoke on reconnect', async () => {
 
 test.each([
   ['foreground', returnToForeground],
-  ['"Try again now"', () => press('Try again now')],
+  ['"Try again now"', () => pressControl('Try again now')],
 ])('finishes a refused revoke on %s', async (_trigger, triggerRetry) => {
   const { context, url } = await launchWithLink();
   context.server.switches.refusalStatus = 500;

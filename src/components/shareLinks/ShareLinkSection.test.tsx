@@ -7,7 +7,7 @@ import {
   deferUploadReply,
   shareDocument,
 } from '@tests/support/shareLinkContext';
-import { press } from '@tests/support/userActions';
+import { pressControl } from '@tests/support/userActions';
 import { AppState } from 'react-native';
 
 beforeEach(() => {
@@ -32,7 +32,7 @@ test.each([
 ])('a server with %j fails the link with "%s" and Retry', async (switches, expectedMessage) => {
   const context = await launchWithSwitches(switches);
 
-  await press('Create link');
+  await pressControl('Create link');
 
   await waitForText(expectedMessage);
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test.each([
 
 test('fails the link after 15 seconds without progress', async () => {
   const context = await launchWithSwitches({ delayMs: 3_600_000 });
-  await press('Create link');
+  await pressControl('Create link');
   await waitForText('Creating your link, 100%');
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
@@ -52,13 +52,13 @@ test('fails the link after 15 seconds without progress', async () => {
 
 test('Retry creates the link, also after a restart', async () => {
   const context = await launchWithSwitches({ refusalStatus: 500 });
-  await press('Create link');
+  await pressControl('Create link');
   await waitForText('Retry');
   context.server.switches.refusalStatus = null;
   await restartApp(context);
   await openDocument(context.document);
 
-  await press('Retry');
+  await pressControl('Retry');
 
   await waitForText('Link copied');
   expect(readRows(context, 'shareLinks')).toMatchObject([{ status: 'active' }]);
@@ -66,9 +66,9 @@ test('Retry creates the link, also after a restart', async () => {
 
 test('Cancel ends the upload and records nothing', async () => {
   const context = await launchWithSwitches({ delayMs: 3_600_000 });
-  await press('Create link');
+  await pressControl('Create link');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByRole('button', { name: 'Create link' })).toBeOnTheScreen();
   expect(readRows(context, 'shareLinks')).toEqual([]);
@@ -76,9 +76,9 @@ test('Cancel ends the upload and records nothing', async () => {
 
 test('shows the running upload after leaving the screen and returning', async () => {
   const context = await launchWithSwitches({ delayMs: 3_600_000 });
-  await press('Create link');
+  await pressControl('Create link');
 
-  await press('Back');
+  await pressControl('Back');
   await openDocument(context.document);
 
   expect(screen.getByText(/^Creating your link/)).toBeOnTheScreen();
@@ -88,8 +88,8 @@ test('shows the running upload after leaving the screen and returning', async ()
 test('records a link that finishes off screen and leaves the clipboard unchanged', async () => {
   const context = await launchWithSwitches();
   const upload = deferUploadReply(context);
-  await press('Create link');
-  await press('Back');
+  await pressControl('Create link');
+  await pressControl('Back');
 
   upload.releaseReply();
 
@@ -101,7 +101,7 @@ test('records a link that finishes off screen and leaves the clipboard unchanged
 test('leaves the clipboard unchanged when the upload finishes in the background', async () => {
   const context = await launchWithSwitches();
   const upload = deferUploadReply(context);
-  await press('Create link');
+  await pressControl('Create link');
   AppState.currentState = 'background';
 
   upload.releaseReply();
@@ -112,9 +112,9 @@ test('leaves the clipboard unchanged when the upload finishes in the background'
 
 test('reports an upload that fails off screen', async () => {
   await launchWithSwitches({ delayMs: 3_600_000 });
-  await press('Create link');
+  await pressControl('Create link');
   await waitForText('Creating your link, 100%');
-  await press('Back');
+  await pressControl('Back');
 
   await act(() => jest.advanceTimersByTimeAsync(15_000));
 

@@ -3,7 +3,7 @@ import { createPhotoFile, createPlan } from '@tests/support/factories';
 import { launchApp, restartApp } from '@tests/support/launchApp';
 import { openSetting } from '@tests/support/planActions';
 import { writePrivateFile } from '@tests/support/shareLinkContext';
-import { fillField, openTab, press } from '@tests/support/userActions';
+import { fillField, openTab, pressControl } from '@tests/support/userActions';
 
 /** Launches the app with a camera that never returns, as when Android destroys the activity. */
 async function launchWithPendingCamera() {
@@ -15,10 +15,10 @@ async function launchWithPendingCamera() {
 async function openReceiptCamera() {
   const context = await launchWithPendingCamera();
   await openTab('Expenses');
-  await press('Add expense');
+  await pressControl('Add expense');
   await fillField('Amount', '86.40');
-  await press(/^Receipt/);
-  await press('Camera');
+  await pressControl(/^Receipt/);
+  await pressControl('Camera');
   return context;
 }
 
@@ -43,7 +43,7 @@ test('does not clear the cache again when the plan changes', async () => {
   await files.writeText(files.getCacheUri('shared/Will.pdf'), 'copy');
   await openSetting('Plans');
 
-  await press('My plan', 'radio');
+  await pressControl('My plan', 'radio');
 
   expect(screen.getByRole('heading', { name: 'My plan' })).toBeVisible();
   expect(files.listCachePaths()).toEqual(['shared/Will.pdf']);
@@ -61,8 +61,8 @@ test('shows no error when the clean-up fails', async () => {
 test('adds a pending photo to Documents', async () => {
   const context = await launchWithPendingCamera();
   await openTab('Documents');
-  await press('Add document');
-  await press('Camera');
+  await pressControl('Add document');
+  await pressControl('Camera');
   context.platform.pickers.setPendingPhotos([createPhotoFile()]);
 
   await restartApp(context);

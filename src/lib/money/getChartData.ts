@@ -1,6 +1,6 @@
 import type { CategoryTotal } from '@/lib/types/expense';
 
-import { apportion } from './apportion';
+import { apportionTotal } from './apportionTotal';
 import { sumAmounts } from './sumAmounts';
 
 /** The fractions are of a full turn: the first slice starts at 0 and the last ends at 1. */
@@ -37,7 +37,7 @@ function getSlices(totals: readonly CategoryTotal[]): ChartSlice[] {
 
 function getLegend(totals: readonly CategoryTotal[]): LegendEntry[] {
   const weights = totals.map((total) => total.amountMinorUnits);
-  const percents = apportion(100, weights);
+  const percents = apportionTotal(100, weights);
   return totals.map((total, index) => ({ ...total, percent: percents[index] ?? 0 }));
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '@/lib/groupBy';
 
-import { apportion } from './apportion';
+import { apportionTotal } from './apportionTotal';
 import { rescaleAmount, rescaleParts } from './rescaleAmount';
 import { sumAmounts } from './sumAmounts';
 
@@ -67,7 +67,7 @@ export function rescalePlanAmounts(
     const personPayments = paymentsByPersonId.get(personId) ?? [];
     if (sumAmounts(personPayments) !== sumAmounts(personRepayments)) continue;
     const paidMinorUnits = sumAmounts(personPayments.map(rescaleRecord));
-    assignShares(personRepayments, apportion(paidMinorUnits, listAmounts(personRepayments)));
+    assignShares(personRepayments, apportionTotal(paidMinorUnits, listAmounts(personRepayments)));
   }
 
   const records: AmountRecord[] = Object.values(amounts).flat();

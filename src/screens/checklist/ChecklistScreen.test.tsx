@@ -4,7 +4,7 @@ import { TODAY } from '@tests/support/createTestPlatform';
 import { createTask } from '@tests/support/factories';
 import { failWrites } from '@tests/support/failWrites';
 import { launchApp } from '@tests/support/launchApp';
-import { getLabels, openTab, press, swipeTask } from '@tests/support/userActions';
+import { getLabels, openTab, pressControl, swipeTask } from '@tests/support/userActions';
 
 import * as taskChips from '@/hooks/checklist/useTaskChips';
 
@@ -25,7 +25,7 @@ test('a phase with no tasks says so', async () => {
 test('checking a task records when it was done', async () => {
   const context = await openChecklist({ tasks: [tasks[0]] });
 
-  await press('A', 'checkbox');
+  await pressControl('A', 'checkbox');
 
   const doneAt = context.platform.clock.now.toISOString();
   expect(readRows(context, 'tasks')).toMatchObject([{ done: true, doneAt }]);
@@ -34,7 +34,7 @@ test('checking a task records when it was done', async () => {
 test('unchecking a task clears when it was done', async () => {
   const context = await openChecklist({ tasks: [createTask({ title: 'A', done: true })] });
 
-  await press('A', 'checkbox');
+  await pressControl('A', 'checkbox');
 
   expect(readRows(context, 'tasks')).toMatchObject([{ done: false, doneAt: null }]);
 });
@@ -44,7 +44,7 @@ test('checking a task re-renders that row and not the others', async () => {
   // Each row calls this hook once a render. So does the Dashboard's next step, which is task A.
   const hookSpy = jest.spyOn(taskChips, 'useTaskChips');
 
-  await press('B', 'checkbox');
+  await pressControl('B', 'checkbox');
 
   const renderedTitles = hookSpy.mock.calls.map(([task]) => task.title);
   expect(renderedTitles.filter((title) => title !== 'A')).toEqual(['B']);
@@ -54,7 +54,7 @@ test('a failed write leaves the task open and says so', async () => {
   const context = await openChecklist();
   failWrites(context);
 
-  await press('A', 'checkbox');
+  await pressControl('A', 'checkbox');
 
   expect(screen.getByRole('checkbox', { name: 'A' })).not.toBeChecked();
   expect(context.platform.dialogs.getOpenDialog().title).toBe('This task could not be changed');
@@ -107,10 +107,10 @@ test.each([
   ['Move up: A', ['A', 'B', 'C']],
 ])('"%s" gives the order %j', async (buttonName, expected) => {
   await openChecklist();
-  await press('Checklist options');
-  await press('Reorder tasks');
+  await pressControl('Checklist options');
+  await pressControl('Reorder tasks');
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(getLabels('checkbox')).toEqual(expected);
 });

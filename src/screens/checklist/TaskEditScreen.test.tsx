@@ -9,7 +9,7 @@ import {
   openTab,
   pickDate,
   pickDateTime,
-  press,
+  pressControl,
   pressDialogButton,
 } from '@tests/support/userActions';
 
@@ -18,7 +18,7 @@ import { getTask } from '@/storage/tasks';
 async function openForm(buttonName, tasks = []) {
   const context = await launchApp({ tasks });
   await openTab('Checklist');
-  await press(buttonName);
+  await pressControl(buttonName);
   return context;
 }
 
@@ -27,7 +27,7 @@ describe('a new task', () => {
     await openForm('Add task', [createTask({ title: 'A' })]);
 
     await fillField('Title', '  Feed the cat ');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getLabels('checkbox')).toEqual(['A', 'Feed the cat']);
   });
@@ -39,7 +39,7 @@ describe('a new task', () => {
     await openForm('Add task');
 
     await fillField('Title', title);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
     expect(screen.getByLabelText('Title').props.value).toBe(title);
@@ -61,11 +61,11 @@ describe('a new task', () => {
     const context = await openForm('Add task');
     await fillField('Title', 'Feed the cat');
     const allowWrites = failWrites(context);
-    await press('Save');
+    await pressControl('Save');
     await pressDialogButton(context, 'OK');
 
     allowWrites();
-    await press('Save');
+    await pressControl('Save');
 
     expect(getLabels('checkbox')).toEqual(['Feed the cat']);
   });
@@ -75,7 +75,7 @@ describe('a new task', () => {
 
     await fillField('Title', 'Feed the cat');
     await pickDate('Due date', '2027-06-10');
-    await press('Save');
+    await pressControl('Save');
 
     expect(readRows(context, 'tasks')).toMatchObject([{ dueDate: '2027-06-10', dueAt: null }]);
   });
@@ -87,7 +87,7 @@ describe('a new task', () => {
     await fillField('Title', 'Meet the director');
     await pickDate('Due date', '2027-03-14');
     await pickDateTime('Time', '2027-01-07T13:00');
-    await press('Save');
+    await pressControl('Save');
 
     const dueAt = '2027-03-14T17:00:00.000Z';
     expect(readRows(context, 'tasks')).toMatchObject([{ dueDate: null, dueAt }]);
@@ -98,7 +98,7 @@ describe('closing with edits', () => {
   async function closeEditedForm() {
     const context = await openForm('A', [createTask({ title: 'A' })]);
     await fillField('Title', 'B');
-    await press('Close');
+    await pressControl('Close');
     return context;
   }
 
@@ -120,16 +120,16 @@ describe('after Wishes moves the due date of the open task', () => {
     const task = createTask({ title: 'A', templateKey: 'write-obituary' });
     const context = await openForm('A', [task]);
     await fillField('Notes', 'Psalm 23');
-    await press('Open wishes');
+    await pressControl('Open wishes');
     await pickDate('Service date', '2027-01-20');
-    await press('Back');
+    await pressControl('Back');
     return { context, taskId: task.id };
   }
 
   test('Save keeps both the new date and the typed notes', async () => {
     const { context, taskId } = await moveServiceDate();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getTask(context.database, taskId)).toMatchObject({
       notes: 'Psalm 23',
@@ -141,7 +141,7 @@ describe('after Wishes moves the due date of the open task', () => {
   test('Close still asks about the typed notes', async () => {
     const { context } = await moveServiceDate();
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(context.platform.dialogs.getOpenDialog().title).toBe('Discard your changes?');
   });
@@ -151,8 +151,8 @@ describe('an existing task', () => {
   test('goes to the end of the phase that it moves to', async () => {
     await openForm('A', [createTask({ title: 'A' }), createTask({ title: 'B', phase: 'admin' })]);
 
-    await press('Admin & After Care', 'radio');
-    await press('Save');
+    await pressControl('Admin & After Care', 'radio');
+    await pressControl('Save');
 
     expect(getLabels('checkbox')).toEqual(['B', 'A']);
   });
@@ -163,7 +163,7 @@ describe('an existing task', () => {
   ])('after Delete task and "%s" leaves %i rows', async (dialogButton, rowCount) => {
     const context = await openForm('A', [createTask({ title: 'A' })]);
 
-    await press('Delete task');
+    await pressControl('Delete task');
     await pressDialogButton(context, dialogButton);
 
     expect(readRows(context, 'tasks')).toHaveLength(rowCount);
@@ -172,9 +172,9 @@ describe('an existing task', () => {
 
 test('"Mark done" completes a task that the user added', async () => {
   const context = await launchApp({ tasks: [createTask()] });
-  await press(/^Next step/);
+  await pressControl(/^Next step/);
 
-  await press('Mark done');
+  await pressControl('Mark done');
 
   expect(readRows(context, 'tasks')).toMatchObject([{ done: true }]);
 });
@@ -183,11 +183,11 @@ test('a task that a choice in Wishes removed under its form can still be saved',
   const task = createTask({ title: 'A', templateKey: 'decide-disposition' });
   const context = await openForm('A', [task]);
   await fillField('Notes', 'Agreed with Sam');
-  await press('Open wishes');
-  await press(/^Cremation/, 'radio');
-  await press('Back');
+  await pressControl('Open wishes');
+  await pressControl(/^Cremation/, 'radio');
+  await pressControl('Back');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(getTask(context.database, task.id).notes).toBe('Agreed with Sam');
 });

@@ -3,12 +3,12 @@ import { readRows } from '@tests/support/createTestContext';
 import { launchWithOpenDocument } from '@tests/support/documentActions';
 import { createDocument, createShareLink } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 test('sends a copy that is named after the title', async () => {
   const { platform } = await launchWithOpenDocument(createDocument({ title: 'Policy 2019/44' }));
 
-  await press('Send file');
+  await pressControl('Send file');
 
   expect(platform.sharing.sharedFiles).toMatchObject([
     { fileName: 'Policy 2019-44.pdf', mimeType: 'application/pdf' },
@@ -20,7 +20,7 @@ test('opens a file that is neither an image nor a PDF in the system viewer', asy
     createDocument({ title: 'Eulogy', localPath: 'documents/1.txt', mimeType: 'text/plain' }),
   );
 
-  await press('Open file');
+  await pressControl('Open file');
 
   expect(platform.sharing.viewedFiles).toMatchObject([{ fileName: 'Eulogy.txt' }]);
 });
@@ -29,7 +29,7 @@ test('says that the file is missing instead of offering to send it', async () =>
   await launchApp({ documents: [createDocument()] });
   await openTab('Documents');
 
-  await press(/^Death certificate,/);
+  await pressControl(/^Death certificate,/);
 
   expect(screen.getByText('This file is no longer on this phone')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Send file' })).toBeNull();
@@ -37,7 +37,7 @@ test('says that the file is missing instead of offering to send it', async () =>
 
 test('keeps the document when the deletion is cancelled', async () => {
   const context = await launchWithOpenDocument(createDocument());
-  await press('Delete document');
+  await pressControl('Delete document');
 
   await pressDialogButton(context, 'Cancel');
 
@@ -46,7 +46,7 @@ test('keeps the document when the deletion is cancelled', async () => {
 
 test('returns to the list after deleting', async () => {
   const context = await launchWithOpenDocument(createDocument());
-  await press('Delete document');
+  await pressControl('Delete document');
 
   await pressDialogButton(context, 'Delete');
 
@@ -60,14 +60,14 @@ describe('with a live link', () => {
   test('names the link in the delete confirmation', async () => {
     const { platform } = await launchWithOpenDocument(document, rows);
 
-    await press('Delete document');
+    await pressControl('Delete document');
 
     expect(platform.dialogs.getOpenDialog().message).toContain('its share link will be revoked');
   });
 
   test('says that the link may still work until the server has revoked it', async () => {
     const context = await launchWithOpenDocument(document, rows);
-    await press('Delete document');
+    await pressControl('Delete document');
 
     await pressDialogButton(context, 'Delete');
 

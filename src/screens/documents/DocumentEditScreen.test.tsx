@@ -3,22 +3,22 @@ import { readRows } from '@tests/support/createTestContext';
 import { launchWithOpenDocument } from '@tests/support/documentActions';
 import { createDocument } from '@tests/support/factories';
 import { failWrites } from '@tests/support/failWrites';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 
 async function openForm(document = createDocument(), rows = {}) {
   const context = await launchWithOpenDocument(document, rows);
-  await press('Edit details');
+  await pressControl('Edit details');
   return context;
 }
 
 test('saves the title, type, tags and notes', async () => {
   const context = await openForm();
   await fillField('Title', ' Signed copy ');
-  await press('Will', 'radio');
+  await pressControl('Will', 'radio');
   await fillField('Tags', 'Estate, bank, estate');
   await fillField('Notes', 'In the desk');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(readRows(context, 'documents')).toMatchObject([
     { title: 'Signed copy', type: 'will', tags: ['estate', 'bank'], notes: 'In the desk' },
@@ -33,7 +33,7 @@ test.each([
   await openForm();
   await fillField(label, text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
 });
@@ -43,7 +43,7 @@ test('appends a tag that another document uses', async () => {
   const otherDocument = createDocument({ title: 'Deed', tags: ['estate'] });
   await openForm(document, { documents: [document, otherDocument] });
 
-  await press('Add tag estate');
+  await pressControl('Add tag estate');
 
   expect(screen.getByLabelText('Tags')).toHaveDisplayValue('bank, estate');
 });
@@ -53,7 +53,7 @@ test('keeps the typed text when saving fails', async () => {
   await fillField('Notes', 'In the desk');
   const restoreWrites = failWrites(context);
 
-  await press('Save');
+  await pressControl('Save');
   restoreWrites();
 
   expect(context.platform.dialogs.getOpenDialog().title).toBe('This could not be saved');

@@ -8,7 +8,7 @@ import {
   createShareLink,
 } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const WILL = createDocument({ title: 'Signed copy', type: 'will', tags: ['estate'] });
 const POLICY = createDocument({ title: 'Póliza', type: 'insurance', tags: ['bank'] });
@@ -54,7 +54,7 @@ describe('list', () => {
   test('filters by tag', async () => {
     await openDocuments({ documents: [WILL, POLICY] });
 
-    await press('estate', 'radio');
+    await pressControl('estate', 'radio');
 
     expect(screen.getByText(WILL.title)).toBeVisible();
     expect(screen.queryByText(POLICY.title)).toBeNull();
@@ -64,7 +64,7 @@ describe('list', () => {
     await openDocuments({ documents: [WILL] });
     await fillField('Search documents', 'passport');
 
-    await press('Show all documents');
+    await pressControl('Show all documents');
 
     expect(screen.getByText(WILL.title)).toBeVisible();
   });
@@ -89,7 +89,7 @@ describe('adding', () => {
 
   test('clears a filter that would hide the new documents', async () => {
     const context = await openDocuments({ documents: [WILL] });
-    await press('estate', 'radio');
+    await pressControl('estate', 'radio');
 
     await addDocuments(context, [createPdfFile({ name: 'Deed.pdf' }), createPdfFile()]);
 

@@ -2,29 +2,29 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { launchExpenses } from '@tests/support/expenseActions';
 import { createExpense, createPlan } from '@tests/support/factories';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 async function openBudget(rows = {}) {
   const context = await launchExpenses({
     plans: [createPlan({ budgetMinorUnits: 500_000 })],
     ...rows,
   });
-  await press(/^(Edit|Set) budget$/);
+  await pressControl(/^(Edit|Set) budget$/);
   return context;
 }
 
 async function saveCurrency(code) {
-  await press(/^Currency/);
+  await pressControl(/^Currency/);
   await fillField('Search currencies', code);
-  await press(new RegExp(code), 'radio');
-  await press('Save');
+  await pressControl(new RegExp(code), 'radio');
+  await pressControl('Save');
 }
 
 test('a budget of zero is refused', async () => {
   await openBudget();
 
   await fillField('Total budget', '0');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount greater than zero.');
 });
@@ -33,7 +33,7 @@ test('a blank field clears the budget', async () => {
   await openBudget();
 
   await fillField('Total budget', ' ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Set budget' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { launchExpenses } from '@tests/support/expenseActions';
 import { createExpense, createPayment, createPerson } from '@tests/support/factories';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 /** Opens an expense of $300 toward which Maria paid `amountMinorUnits`. */
 async function openExpense(amountMinorUnits) {
@@ -13,7 +13,7 @@ async function openExpense(amountMinorUnits) {
     expenses: [expense],
     payments: [createPayment(expense, { id: 'payment-1', personId: maria.id, amountMinorUnits })],
   });
-  await press(/^Flowers, \$300\.00/);
+  await pressControl(/^Flowers, \$300\.00/);
   return context;
 }
 
@@ -23,7 +23,7 @@ describe('an expense paid in full', () => {
 
     await fillField('Amount', '350');
     expect(screen.getByText(/^The payment changes from \$300 to \$350/)).toBeVisible();
-    await press('Save');
+    await pressControl('Save');
     expect(context.platform.dialogs.getOpenDialog().message).toMatch(
       /^The payment by Maria will change from \$300 to \$350/,
     );
@@ -39,8 +39,8 @@ describe('an expense paid in full', () => {
     const savedPayments = readRows(context, 'payments');
 
     await fillField('Amount', '350');
-    await press('Deposit or split payment');
-    await press('Save');
+    await pressControl('Deposit or split payment');
+    await pressControl('Save');
 
     expect(readRows(context, 'payments')).toEqual(savedPayments);
     expect(screen.getByText('Today · $50 still owed')).toBeVisible();
@@ -49,8 +49,8 @@ describe('an expense paid in full', () => {
   test('names the payment that turning Paid off removes', async () => {
     const context = await openExpense(30_000);
 
-    await press('Paid', 'switch');
-    await press('Save');
+    await pressControl('Paid', 'switch');
+    await pressControl('Save');
     expect(context.platform.dialogs.getOpenDialog().message).toBe(
       'The payment of $300 by Maria will be removed.',
     );
@@ -62,9 +62,9 @@ describe('an expense paid in full', () => {
 
 test('marking an unpaid expense as paid shows the payment date', async () => {
   await launchExpenses({ expenses: [createExpense({ date: '2026-10-01' })] });
-  await press(/^Flowers, \$300\.00/);
+  await pressControl(/^Flowers, \$300\.00/);
 
-  await press('Paid', 'switch');
+  await pressControl('Paid', 'switch');
 
   expect(screen.getByRole('button', { name: /^Paid on/ })).toBeVisible();
 });
@@ -74,7 +74,7 @@ describe('an expense with a deposit', () => {
     await openExpense(10_000);
 
     await fillField('Amount', '500');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Today · $400 still owed')).toBeVisible();
   });
@@ -83,7 +83,7 @@ describe('an expense with a deposit', () => {
     const context = await openExpense(10_000);
 
     await fillField('Amount', '99.99');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/^The payments add up to \$100,/)).toBeVisible();
     expect(readRows(context, 'expenses')).toMatchObject([{ amountMinorUnits: 30_000 }]);
@@ -92,7 +92,7 @@ describe('an expense with a deposit', () => {
   test('clears that error when the deposit is lowered', async () => {
     await openExpense(10_000);
     await fillField('Amount', '80');
-    await press('Save');
+    await pressControl('Save');
 
     await fillField('Payment 1', '80');
 
@@ -102,8 +102,8 @@ describe('an expense with a deposit', () => {
   test('keeps a removed payment when the user does not confirm', async () => {
     const context = await openExpense(10_000);
 
-    await press('Remove payment 1');
-    await press('Save');
+    await pressControl('Remove payment 1');
+    await pressControl('Save');
     await pressDialogButton(context, 'Keep editing');
 
     expect(readRows(context, 'payments')).toHaveLength(1);
@@ -112,7 +112,7 @@ describe('an expense with a deposit', () => {
   test('closes without a question when nothing changed', async () => {
     await openExpense(10_000);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });

@@ -3,7 +3,7 @@ import { readRows } from '@tests/support/createTestContext';
 import { fillNewExpense, launchExpenses, pickReceipt } from '@tests/support/expenseActions';
 import { createExpense, createPdfFile, createPhotoFile } from '@tests/support/factories';
 import { flushUpdates, restartApp } from '@tests/support/launchApp';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 async function openNewExpense() {
   const context = await launchExpenses();
@@ -21,10 +21,10 @@ test('a saved PDF receipt opens in the viewer', async () => {
   const context = await openNewExpense();
   const pdf = createPdfFile();
   await pickReceipt(context, 'Files', [pdf]);
-  await press('Save');
+  await pressControl('Save');
 
-  await press(/Has a receipt$/);
-  await press('View receipt');
+  await pressControl(/Has a receipt$/);
+  await pressControl('View receipt');
 
   const { uri } = screen.UNSAFE_getByType('PdfViewer').props;
   expect(context.platform.files.readBytes(uri)).toEqual(pdf.bytes);
@@ -35,7 +35,7 @@ test('discarding the form deletes every picked file', async () => {
   await pickReceipt(context, 'Camera', [createPhotoFile()]);
   await pickReceipt(context, 'Photo library', [createPhotoFile()]);
 
-  await press('Close');
+  await pressControl('Close');
   await pressDialogButton(context, 'Discard');
 
   expect(context.platform.files.listCachePaths()).toEqual([]);
@@ -57,7 +57,7 @@ test('a refused file leaves the earlier receipt attached', async () => {
 
   await pickReceipt(context, 'Files', [createPdfFile({ bytes: new Uint8Array() })]);
   await pressDialogButton(context, 'OK');
-  await press('Save');
+  await pressControl('Save');
 
   expect(readReceiptBytes(context)).toEqual(photo.bytes);
 });
@@ -74,7 +74,7 @@ test('Save waits for a photo that is still being resized', async () => {
   const photo = createPhotoFile();
   await pickReceipt(context, 'Camera', [photo]);
 
-  await press('Save');
+  await pressControl('Save');
   await act(async () => finishEncoding());
 
   expect(readReceiptBytes(context)).toEqual(photo.bytes);
@@ -84,8 +84,8 @@ describe('when Android destroys the activity while the camera is open', () => {
   async function restartDuringCamera(context, pendingPhotos) {
     const { pickers } = context.platform;
     jest.spyOn(pickers, 'takePhoto').mockReturnValueOnce(new Promise(() => undefined));
-    await press(/^Receipt photo or PDF/);
-    await press('Camera');
+    await pressControl(/^Receipt photo or PDF/);
+    await pressControl('Camera');
     pickers.setPendingPhotos(pendingPhotos);
     await restartApp(context);
     await flushUpdates();
@@ -94,12 +94,12 @@ describe('when Android destroys the activity while the camera is open', () => {
   test('a new expense returns with its values and the photo', async () => {
     const context = await openNewExpense();
     const photo = createPhotoFile();
-    await press('Deposit or split payment');
+    await pressControl('Deposit or split payment');
     await fillField('Payment 1', '100');
 
     await restartDuringCamera(context, [photo]);
     expect(screen.getByLabelText('Payment 1')).toHaveDisplayValue('100');
-    await press('Save');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([
       { amountMinorUnits: 30_000, category: 'flowers' },
@@ -110,11 +110,11 @@ describe('when Android destroys the activity while the camera is open', () => {
   test('an edited expense is updated and not added again', async () => {
     const expense = createExpense();
     const context = await launchExpenses({ expenses: [expense] });
-    await press(/^Flowers, \$300\.00/);
+    await pressControl(/^Flowers, \$300\.00/);
     await fillField('Amount', '450');
 
     await restartDuringCamera(context, [createPhotoFile()]);
-    await press('Save');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([
       { id: expense.id, amountMinorUnits: 45_000, receiptPath: expect.any(String) },
@@ -125,7 +125,7 @@ describe('when Android destroys the activity while the camera is open', () => {
     const context = await openNewExpense();
 
     await restartDuringCamera(context, []);
-    await press('Close');
+    await pressControl('Close');
 
     expect(context.platform.dialogs.getOpenDialog().title).toBe('Discard your changes?');
   });

@@ -5,18 +5,18 @@ import { addExpense, fillNewExpense, launchExpenses } from '@tests/support/expen
 import { createExpense, createQuote, createVendor } from '@tests/support/factories';
 import { failWrites } from '@tests/support/failWrites';
 import { flushUpdates, launchApp } from '@tests/support/launchApp';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 
 describe('a new expense', () => {
   test('takes four taps from the Dashboard and is paid by default', async () => {
     const context = await launchApp();
 
-    await press(/^Expenses,/);
-    await press('Add expense');
+    await pressControl(/^Expenses,/);
+    await pressControl('Add expense');
     expect(screen.getByLabelText('Amount')).toHaveProp('autoFocus', true);
     await fillField('Amount', '$4,100');
-    await press('Venue', 'radio');
-    await press('Save');
+    await pressControl('Venue', 'radio');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([
       { amountMinorUnits: 410_000, category: 'venue', date: TODAY },
@@ -29,8 +29,8 @@ describe('a new expense', () => {
   test('names each missing field', async () => {
     await launchExpenses();
 
-    await press('Add expense');
-    await press('Save');
+    await pressControl('Add expense');
+    await pressControl('Save');
 
     expect(screen.getByText('Enter an amount.')).toBeVisible();
     expect(screen.getByText('Choose a category.')).toBeVisible();
@@ -78,10 +78,10 @@ describe('a saved expense', () => {
       expenses: [createExpense({ payee: 'Hall' })],
     });
 
-    await press(/^Hall/);
-    await press(/^Payee/);
-    await press(vendor.name, 'radio');
-    await press('Save');
+    await pressControl(/^Hall/);
+    await pressControl(/^Payee/);
+    await pressControl(vendor.name, 'radio');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([{ payee: null, vendorId: vendor.id }]);
   });
@@ -92,11 +92,11 @@ describe('a saved expense', () => {
       expenses: [createExpense({ vendorId: vendor.id })],
     });
 
-    await press(/^Oak Hill Chapel/);
-    await press(/^Payee/);
+    await pressControl(/^Oak Hill Chapel/);
+    await pressControl(/^Payee/);
     await fillField('Type a name or find a vendor', 'Hall');
-    await press('Use “Hall”');
-    await press('Save');
+    await pressControl('Use “Hall”');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([{ payee: 'Hall', vendorId: null }]);
   });
@@ -109,9 +109,9 @@ describe('a saved expense', () => {
       expenses: [createExpense({ vendorId: vendor.id, quoteId: quote.id })],
     });
 
-    await press(/^Oak Hill Chapel/);
+    await pressControl(/^Oak Hill Chapel/);
     await fillField('Note', 'Invoice 12');
-    await press('Save');
+    await pressControl('Save');
 
     expect(readRows(context, 'expenses')).toMatchObject([
       { note: 'Invoice 12', quoteId: quote.id },
@@ -121,8 +121,8 @@ describe('a saved expense', () => {
   test('closes without a question when nothing changed', async () => {
     await launchExpenses({ expenses: [createExpense()] });
 
-    await press(/^Flowers, \$300\.00/);
-    await press('Close');
+    await pressControl(/^Flowers, \$300\.00/);
+    await pressControl('Close');
 
     expect(screen.queryByLabelText('Amount')).toBeNull();
   });

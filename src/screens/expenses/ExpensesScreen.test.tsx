@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addExpense, launchExpenses } from '@tests/support/expenseActions';
 import { createExpense } from '@tests/support/factories';
-import { getLabels, press, pressDialogButton } from '@tests/support/userActions';
+import { getLabels, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const expenses = [
   createExpense({ payee: 'Hall', category: 'venue', date: '2027-01-02' }),
@@ -24,7 +24,7 @@ describe('the category filter', () => {
   test('narrows the list and not the legend', async () => {
     await launchExpenses({ expenses });
 
-    await press('Venue', 'radio');
+    await pressControl('Venue', 'radio');
 
     expect(getListedPayees()).toEqual(['Hall']);
     expect(screen.getByLabelText('Flowers, $300, 50%')).toBeVisible();
@@ -32,7 +32,7 @@ describe('the category filter', () => {
 
   test('does not hide a new expense', async () => {
     await launchExpenses({ expenses });
-    await press('Venue', 'radio');
+    await pressControl('Venue', 'radio');
 
     await addExpense('300', 'Legal');
 
@@ -41,10 +41,10 @@ describe('the category filter', () => {
 
   test('ends when its last expense is deleted', async () => {
     const context = await launchExpenses({ expenses });
-    await press('Venue', 'radio');
+    await pressControl('Venue', 'radio');
 
-    await press(/^Hall/);
-    await press('Delete expense');
+    await pressControl(/^Hall/);
+    await pressControl('Delete expense');
     await pressDialogButton(context, 'Delete');
 
     expect(getListedPayees()).toEqual(['Florist']);

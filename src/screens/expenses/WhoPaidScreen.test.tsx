@@ -6,7 +6,7 @@ import {
   createPerson,
   createRepayment,
 } from '@tests/support/factories';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const maria = createPerson();
 const expense = createExpense();
@@ -35,8 +35,8 @@ test('a new repayment defaults to the outstanding amount', async () => {
   await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Record a repayment to Maria');
-  await press('Save');
+  await pressControl('Record a repayment to Maria');
+  await pressControl('Save');
 
   expect(screen.getByLabelText(/Repaid \$300\.00, Outstanding \$0\.00$/)).toBeVisible();
 });
@@ -45,9 +45,9 @@ test('a repayment above the outstanding amount is confirmed, then shown as an ex
   const context = await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Record a repayment to Maria');
+  await pressControl('Record a repayment to Maria');
   await fillField('Amount', '250');
-  await press('Save');
+  await pressControl('Save');
   expect(context.platform.dialogs.getOpenDialog().message).toBe(
     'Maria will have received $50 more than they paid.',
   );
@@ -61,9 +61,9 @@ test('an edited repayment does not count against itself', async () => {
   await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Repaid to Maria, Estate, Today, $100.00');
+  await pressControl('Repaid to Maria, Estate, Today, $100.00');
   await fillField('Amount', '300');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByLabelText(/Outstanding \$0\.00$/)).toBeVisible();
 });
@@ -72,8 +72,8 @@ test('a deleted repayment is outstanding again', async () => {
   const context = await launchExpenses(rows);
   await openWhoPaid();
 
-  await press('Repaid to Maria, Estate, Today, $100.00');
-  await press('Delete repayment');
+  await pressControl('Repaid to Maria, Estate, Today, $100.00');
+  await pressControl('Delete repayment');
   await pressDialogButton(context, 'Delete');
 
   expect(screen.getByLabelText(/Outstanding \$300\.00$/)).toBeVisible();
@@ -82,8 +82,8 @@ test('a deleted repayment is outstanding again', async () => {
 test('deleting an expense whose payer was repaid warns, and keeps the repayment', async () => {
   const context = await launchExpenses(rows);
 
-  await press(/^Flowers, \$300\.00/);
-  await press('Delete expense');
+  await pressControl(/^Flowers, \$300\.00/);
+  await pressControl('Delete expense');
   expect(context.platform.dialogs.getOpenDialog().message).toMatch(
     'The payment of $300 by Maria will be removed. Maria was already repaid $100.',
   );

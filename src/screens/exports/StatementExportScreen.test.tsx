@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createExpense, createPayment } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
 import { parseCsvRows, readPrintedTable, readSharedText } from '@tests/support/sharedExports';
-import { openTab, press } from '@tests/support/userActions';
+import { openTab, pressControl } from '@tests/support/userActions';
 
 const EXPENSE = createExpense({ amountMinorUnits: 123_456, receiptPath: 'receipts/invoice.pdf' });
 const ROWS = {
@@ -13,15 +13,15 @@ const ROWS = {
 async function openStatement(rows) {
   const context = await launchApp(rows);
   await openTab('Expenses');
-  await press('Expense options');
-  await press('Export statement');
+  await pressControl('Expense options');
+  await pressControl('Export statement');
   return context;
 }
 
 test('exports a PDF with the totals that the screen shows', async () => {
   const context = await openStatement(ROWS);
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(screen.getByText('1 expense · $234.56 still owed')).toBeVisible();
   expect(readPrintedTable(readSharedText(context), 'Summary')).toEqual([
@@ -34,19 +34,19 @@ test('exports a PDF with the totals that the screen shows', async () => {
 test('includes receipts until they are turned off', async () => {
   const context = await openStatement(ROWS);
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
   expect(readSharedText(context)).toContain('Receipt 1');
 
-  await press('Include receipt photos', 'checkbox');
-  await press('Export PDF');
+  await pressControl('Include receipt photos', 'checkbox');
+  await pressControl('Export PDF');
   expect(readSharedText(context)).not.toContain('Receipt 1');
 });
 
 test('exports a CSV', async () => {
   const context = await openStatement(ROWS);
 
-  await press('Spreadsheet (CSV)', 'radio');
-  await press('Export CSV');
+  await pressControl('Spreadsheet (CSV)', 'radio');
+  await pressControl('Export CSV');
 
   expect(parseCsvRows(readSharedText(context))).toMatchObject([
     { Type: 'Expense', Cost: '1234.56', 'Still owed': '234.56' },

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchWithOpenDocument } from '@tests/support/documentActions';
 import { createDocument } from '@tests/support/factories';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 import { Platform } from 'react-native';
 
 const PHOTO = createDocument({ title: 'The lake', mimeType: 'image/jpeg' });
 
 async function openPdf() {
   const context = await launchWithOpenDocument(createDocument());
-  await press('View PDF');
+  await pressControl('View PDF');
   return context;
 }
 
@@ -18,7 +18,7 @@ function failPdf(cause) {
 
 async function enterPassword(password) {
   await fillField('Password', password);
-  await press('Unlock');
+  await pressControl('Unlock');
 }
 
 test('reopens a locked PDF with the password exactly as entered', async () => {
@@ -44,9 +44,9 @@ test('discards the password when the viewer closes', async () => {
   await openPdf();
   failPdf('locked');
   await enterPassword('Elm 12');
-  await press('Back');
+  await pressControl('Back');
 
-  await press('View PDF');
+  await pressControl('View PDF');
 
   expect(screen.UNSAFE_getByType('PdfViewer').props.password).toBeUndefined();
 });
@@ -55,7 +55,7 @@ test('hands an unreadable PDF to another app', async () => {
   const { sharing } = (await openPdf()).platform;
   failPdf('unreadable');
 
-  await press('Open in another app');
+  await pressControl('Open in another app');
 
   const receivedFiles = Platform.OS === 'ios' ? sharing.sharedFiles : sharing.viewedFiles;
   expect(receivedFiles).toMatchObject([{ fileName: 'Death certificate.pdf' }]);
@@ -63,7 +63,7 @@ test('hands an unreadable PDF to another app', async () => {
 
 test('says when an image cannot be decoded', async () => {
   await launchWithOpenDocument(PHOTO);
-  await press('View full screen');
+  await pressControl('View full screen');
 
   fireEvent(screen.getByLabelText('The lake'), 'error', {
     nativeEvent: { error: 'decode failed' },
@@ -76,7 +76,7 @@ test('says when the file is missing', async () => {
   const { files } = (await launchWithOpenDocument(PHOTO)).platform;
   await files.deleteFile(files.getPrivateUri(PHOTO.localPath));
 
-  await press('View full screen');
+  await pressControl('View full screen');
 
   expect(screen.getByText('This file is no longer on this phone')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import {
 } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
 import { openSetting, pressRowAction } from '@tests/support/planActions';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const maria = createPerson({ name: 'Maria' });
 const mary = createPerson({ name: 'mary' });
@@ -32,7 +32,7 @@ async function openPeople(repayments = []) {
 async function renameMary(name) {
   await pressRowAction('mary', 'Rename');
   await fillField('Name', name);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('with no people it says how to add one', async () => {
@@ -64,7 +64,7 @@ test('going back with an unsaved name asks first', async () => {
   await pressRowAction('mary', 'Rename');
   await fillField('Name', 'Mary Ann');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(platform.dialogs.getOpenDialog().title).toBe('Discard your changes?');
 });

@@ -3,7 +3,7 @@ import { readRows } from '@tests/support/createTestContext';
 import { TODAY } from '@tests/support/createTestPlatform';
 import { failWrites } from '@tests/support/failWrites';
 import { completeFirstRun, openSetting, readTemplateTasks } from '@tests/support/planActions';
-import { fillField, pickDate, press } from '@tests/support/userActions';
+import { fillField, pickDate, pressControl } from '@tests/support/userActions';
 
 async function openPlanDetails() {
   const context = await completeFirstRun(TODAY);
@@ -16,7 +16,7 @@ test('saves new names without a dialog', async () => {
 
   await fillField('Plan name', 'For Dad');
   await fillField('Person’s name', 'Sam Ortiz');
-  await press('Save');
+  await pressControl('Save');
 
   expect(readRows(context, 'plans')).toMatchObject([
     { name: 'For Dad', deceasedName: 'Sam Ortiz' },
@@ -27,8 +27,8 @@ test('saves new names without a dialog', async () => {
 test('clearing the date of death clears the suggested due dates and says so', async () => {
   const context = await openPlanDetails();
 
-  await press('Clear date of death');
-  await press('Save');
+  await pressControl('Clear date of death');
+  await pressControl('Save');
 
   expect(readTemplateTasks(context)['make-first-call'].dueDate).toBeNull();
   expect(context.platform.dialogs.getOpenDialog().message).toBe('1 due date was changed.');
@@ -38,7 +38,7 @@ test('rejects a service date before the death', async () => {
   await openPlanDetails();
 
   await pickDate('Service date', '2027-01-06');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     'The service cannot be before the date of death.',
@@ -48,8 +48,8 @@ test('rejects a service date before the death', async () => {
 test('switching to planning ahead replaces the template and drops the date of death', async () => {
   const context = await openPlanDetails();
 
-  await press('Planning ahead', 'switch');
-  await press('Save');
+  await pressControl('Planning ahead', 'switch');
+  await pressControl('Save');
 
   expect(readRows(context, 'plans')).toMatchObject([{ planningAhead: true, dateOfDeath: null }]);
   expect(readTemplateTasks(context)).toHaveProperty('ahead-name-agent');
@@ -61,7 +61,7 @@ test('a failed save is reported and keeps the typed text', async () => {
   await fillField('Plan name', 'For Dad');
   const restoreWrites = failWrites(context);
 
-  await press('Save');
+  await pressControl('Save');
   restoreWrites();
 
   expect(context.platform.dialogs.getOpenDialog().title).toBe('This could not be saved');

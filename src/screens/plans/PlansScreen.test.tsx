@@ -4,7 +4,7 @@ import { createPlan, createVendor } from '@tests/support/factories';
 import { failStatement } from '@tests/support/failStatement';
 import { launchApp } from '@tests/support/launchApp';
 import { openSetting, pressRowAction } from '@tests/support/planActions';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const plans = [
   createPlan(),
@@ -22,7 +22,7 @@ test('renames another plan without switching to it', async () => {
 
   await pressRowAction('My plan', 'Rename');
   await fillField('Name', 'Plan for Mom');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('radio', { name: 'Plan for Mom' })).not.toBeChecked();
   expect(screen.getByRole('radio', { name: 'Plan for Dad' })).toBeChecked();
@@ -31,7 +31,7 @@ test('renames another plan without switching to it', async () => {
 test('pressing the open plan shows its Dashboard', async () => {
   await openPlans();
 
-  await press('Plan for Dad', 'radio');
+  await pressControl('Plan for Dad', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Plan for Dad' })).toBeVisible();
 });
@@ -50,9 +50,9 @@ test('no plan is created when its vendors cannot be copied', async () => {
   const warning = jest.spyOn(console, 'warn').mockImplementation();
   failStatement(context, 'INSERT ON vendors');
 
-  await press('New plan');
-  await press('Plan for Dad (1 vendor)', 'radio');
-  await press('Save');
+  await pressControl('New plan');
+  await pressControl('Plan for Dad (1 vendor)', 'radio');
+  await pressControl('Save');
   warning.mockRestore();
 
   expect(context.platform.dialogs.getOpenDialog().title).toBe('This could not be saved');

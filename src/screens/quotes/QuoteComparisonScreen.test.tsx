@@ -4,7 +4,7 @@ import { createExpense, createPayment, createPlan } from '@tests/support/factori
 import { launchApp } from '@tests/support/launchApp';
 import { openComparison, toggleItemStatus } from '@tests/support/quoteActions';
 import { createQuoteSummary, getQuoteRows } from '@tests/support/quoteFactories';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 
 const CHANGED_TITLE = 'This quote has changed since you chose it';
 
@@ -25,22 +25,22 @@ async function launchComparison(quotes, rows = {}) {
 test('a single quote shows its effect on the budget', async () => {
   await launchComparison([oakHill], { plans: [createPlan({ budgetMinorUnits: 180_000 })] });
 
-  await press('Choose this quote');
+  await pressControl('Choose this quote');
 
   expect(screen.getByText('$200 over your $1,800 budget')).toBeVisible();
 });
 
 test('a chosen quote that changed says so and updates its expense', async () => {
   const context = await launchComparison([oakHill]);
-  await press('Choose this quote');
-  await press('Add to expenses');
-  await press(/^Oak Hill, Still to ask/);
+  await pressControl('Choose this quote');
+  await pressControl('Add to expenses');
+  await pressControl(/^Oak Hill, Still to ask/);
   await fillField('Urn', '150');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(CHANGED_TITLE)).toBeVisible();
 
-  await press('Update the expense');
-  await press('Update expenses');
+  await pressControl('Update the expense');
+  await pressControl('Update expenses');
 
   expect(readRows(context, 'expenses')).toMatchObject([{ amountMinorUnits: 215_000 }]);
   expect(screen.queryByText(CHANGED_TITLE)).toBeNull();
@@ -48,10 +48,10 @@ test('a chosen quote that changed says so and updates its expense', async () => 
 
 test('a quote edit that was undone is not reported, although the expense differs', async () => {
   await launchComparison([{ ...oakHill, chosenTotalMinorUnits: 200_000 }], { expenses: [expense] });
-  await press(/^Oak Hill, Still to ask/);
+  await pressControl(/^Oak Hill, Still to ask/);
   await toggleItemStatus('Basic services fee', 'Included');
   await toggleItemStatus('Basic services fee', 'Included');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('You chose Oak Hill')).toBeVisible();
   expect(screen.queryByText(CHANGED_TITLE)).toBeNull();
@@ -60,13 +60,13 @@ test('a quote edit that was undone is not reported, although the expense differs
 test('replacing a quote that has a deposit waits for a decision', async () => {
   const payments = [createPayment(expense, { amountMinorUnits: 50_000 })];
   const context = await launchComparison([oakHill, riverside], { expenses: [expense], payments });
-  await press('Choose a quote');
-  await press('Riverside · $3,000', 'radio');
+  await pressControl('Choose a quote');
+  await pressControl('Riverside · $3,000', 'radio');
   expect(screen.getByRole('button', { name: 'Update expenses' })).toBeDisabled();
 
-  await press(/^It was not refunded/, 'radio');
+  await pressControl(/^It was not refunded/, 'radio');
   expect(screen.getByText('Expenses would total $3,500')).toBeVisible();
-  await press('Update expenses');
+  await pressControl('Update expenses');
 
   expect(readRows(context, 'expenses')).toMatchObject([
     { amountMinorUnits: 50_000 },
@@ -79,7 +79,7 @@ test('picking a vendor and kind that have a quote opens that quote', async () =>
   await fillField('Type the funeral home’s name', 'Oak');
 
   await userEvent.press(screen.getAllByRole('button', { name: 'Oak Hill' }).at(-1));
-  await press(/^Cremation with service/);
+  await pressControl(/^Cremation with service/);
 
   expect(screen.getByLabelText('Basic services fee')).toHaveDisplayValue(/^2000/);
 });
@@ -87,8 +87,8 @@ test('picking a vendor and kind that have a quote opens that quote', async () =>
 test('a first quote of another kind can be started', async () => {
   await launchComparison([oakHill]);
 
-  await press('Immediate burial', 'radio');
-  await press('Oak Hill');
+  await pressControl('Immediate burial', 'radio');
+  await pressControl('Oak Hill');
 
   expect(screen.getByLabelText('Immediate burial')).toHaveDisplayValue('');
 });
@@ -99,10 +99,10 @@ test('with six quotes the user picks which to compare', async () => {
   );
   await launchComparison(quotes);
 
-  await press('Quotes to compare, 5 of 6');
-  await press(/^B ·/, 'checkbox');
-  await press(/^A ·/, 'checkbox');
-  await press('Close');
+  await pressControl('Quotes to compare, 5 of 6');
+  await pressControl(/^B ·/, 'checkbox');
+  await pressControl(/^A ·/, 'checkbox');
+  await pressControl('Close');
 
   expect(screen.getByText('A is $2 lower than the next')).toBeVisible();
 });
@@ -113,10 +113,10 @@ test('a custom line of one quote can be added to another and is then compared', 
     oakHill,
   ]);
 
-  await press(/^Oak Hill, Still to ask: .*mileage/);
-  await press('Add “Mileage”, In another quote');
+  await pressControl(/^Oak Hill, Still to ask: .*mileage/);
+  await pressControl('Add “Mileage”, In another quote');
   await fillField('Price of charge 1', '0');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Oak Hill is $40 lower')).toBeVisible();
 });
@@ -124,7 +124,7 @@ test('a custom line of one quote can be added to another and is then compared', 
 test('the rights link opens the article on the Funeral Rule', async () => {
   await launchComparison([]);
 
-  await press('Your rights when you ask for prices');
+  await pressControl('Your rights when you ask for prices');
 
   expect(screen.getAllByText(/Funeral Rule/)[0]).toBeVisible();
 });

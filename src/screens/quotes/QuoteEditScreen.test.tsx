@@ -5,25 +5,25 @@ import { failWrites } from '@tests/support/failWrites';
 import { launchApp, restartApp } from '@tests/support/launchApp';
 import { toggleItemStatus } from '@tests/support/quoteActions';
 import { createQuoteSummary, getQuoteRows } from '@tests/support/quoteFactories';
-import { fillField, openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 async function openVendor() {
   await openTab('Vendors');
-  await press(/^Oak Hill/);
+  await pressControl(/^Oak Hill/);
 }
 
 async function launchNewQuote() {
   const context = await launchApp({ vendors: [createVendor()] });
   await openVendor();
-  await press('Record a quote');
-  await press(/^Direct cremation/);
+  await pressControl('Record a quote');
+  await pressControl(/^Direct cremation/);
   return context;
 }
 
 test('an untouched new quote leaves no row', async () => {
   const context = await launchNewQuote();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(readRows(context, 'quotes')).toEqual([]);
 });
@@ -43,7 +43,7 @@ test('a typed price survives the app being killed', async () => {
 
   await restartApp(context);
   await openVendor();
-  await press('Direct cremation, $1,395');
+  await pressControl('Direct cremation, $1,395');
 
   expect(screen.getByLabelText('Direct cremation')).toHaveDisplayValue('1395');
 });
@@ -62,7 +62,7 @@ test('closing with an unparseable price asks first', async () => {
   const context = await launchNewQuote();
   await fillField('Urn', '100 or 200');
 
-  await press('Close');
+  await pressControl('Close');
   await pressDialogButton(context, 'Keep editing');
 
   expect(screen.getByLabelText('Urn')).toHaveDisplayValue('100 or 200');
@@ -84,21 +84,21 @@ test('an item can be included in the price of another item', async () => {
   await fillField('Crematory fee', '400');
   await toggleItemStatus('Container', 'Included');
 
-  await press('Container is included in, Direct cremation');
-  await press('Crematory fee', 'radio');
+  await pressControl('Container is included in, Direct cremation');
+  await pressControl('Crematory fee', 'radio');
 
   expect(readRows(context, 'quoteItems')[1].includedInKey).toBe('crematory_fee');
 });
 
 test('removing a custom line keeps the next one', async () => {
   const context = await launchNewQuote();
-  await press('Add another charge');
+  await pressControl('Add another charge');
   await fillField('Price of charge 1', '10');
-  await press('Add another charge');
+  await pressControl('Add another charge');
   await fillField('Name of charge 2', 'Mileage');
   await fillField('Price of charge 2', '45');
 
-  await press('Remove charge 1');
+  await pressControl('Remove charge 1');
   await pressDialogButton(context, 'Remove');
 
   expect(readRows(context, 'quoteItems')).toMatchObject([
@@ -114,7 +114,7 @@ test('a failed save is shown, and Save tries again', async () => {
   expect(screen.getByText('Your latest changes are not saved')).toBeVisible();
 
   restoreWrites();
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Direct cremation, $100' })).toBeVisible();
 });
@@ -124,9 +124,9 @@ test('deleting a chosen quote can keep its unpaid expense', async () => {
   const expense = createExpense({ vendorId: quote.vendorId, quoteId: quote.id });
   const context = await launchApp({ ...getQuoteRows([quote]), expenses: [expense] });
   await openVendor();
-  await press('Cremation with service, $300 · Chosen');
+  await pressControl('Cremation with service, $300 · Chosen');
 
-  await press('Delete quote');
+  await pressControl('Delete quote');
   await pressDialogButton(context, 'Delete, but keep the $300');
 
   expect(readRows(context, 'expenses')).toEqual([{ ...expense, quoteId: null }]);

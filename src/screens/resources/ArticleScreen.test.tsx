@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 import { ARTICLES, findArticle } from '@/content/articles';
 import { TASK_LIBRARY } from '@/content/tasks';
@@ -9,9 +9,9 @@ import { TASK_LIBRARY } from '@/content/tasks';
 async function openArticle(articleId) {
   const { title, summary } = findArticle(articleId);
   const context = await launchApp();
-  await press(/^Resources/);
+  await pressControl(/^Resources/);
   await fillField('Search articles', title);
-  await press(`${title}, ${summary}`);
+  await pressControl(`${title}, ${summary}`);
   return context;
 }
 
@@ -45,7 +45,7 @@ test.each([
 ])('opens the link %s in another app', async (linkText, expectedUrl) => {
   const context = await openArticle('social-security');
 
-  await press(linkText, 'link');
+  await pressControl(linkText, 'link');
 
   expect(context.platform.linking.openedUrls).toEqual([expectedUrl]);
 });
@@ -54,7 +54,7 @@ test('offers to copy a number that the device cannot call', async () => {
   const context = await openArticle('social-security');
   jest.spyOn(context.platform.linking, 'openUrl').mockRejectedValue(new Error('no dialer'));
 
-  await press('1-800-772-1213', 'link');
+  await pressControl('1-800-772-1213', 'link');
   await pressDialogButton(context, 'Copy number');
 
   expect(context.platform.clipboard.text).toBe('1-800-772-1213');
@@ -63,10 +63,10 @@ test('offers to copy a number that the device cannot call', async () => {
 test('opens a linked article above the current one', async () => {
   await openArticle('scams');
 
-  await press('the obituary', 'link');
+  await pressControl('the obituary', 'link');
   expect(getTitleHeading('writing-an-obituary')).toBeVisible();
 
-  await press('Back');
+  await pressControl('Back');
   expect(getTitleHeading('scams')).toBeVisible();
 });
 
@@ -74,12 +74,12 @@ test('opens above a task and keeps its unsaved notes', async () => {
   const template = TASK_LIBRARY.afterDeath.find(({ actions }) => actions[0]?.type === 'article');
   const [action] = template.actions;
   await launchApp({ tasks: [createTask({ templateKey: template.key })] });
-  await press(/^Next step/);
+  await pressControl(/^Next step/);
   await fillField('Notes', 'Ask Ana');
 
-  await press(action.label);
+  await pressControl(action.label);
   expect(getTitleHeading(action.articleId)).toBeVisible();
 
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Ask Ana');
 });

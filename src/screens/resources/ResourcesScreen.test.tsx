@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, press } from '@tests/support/userActions';
+import { fillField, pressControl } from '@tests/support/userActions';
 
 beforeEach(async () => {
   await launchApp();
-  await press(/^Resources/);
+  await pressControl(/^Resources/);
 });
 
 test('lists articles under their topic', () => {
@@ -24,7 +24,7 @@ test('finds an article by words in its body', async () => {
 test('offers the whole list when nothing matches', async () => {
   await fillField('Search articles', 'zeppelin');
 
-  await press('Show all articles');
+  await pressControl('Show all articles');
 
   expect(screen.getByRole('heading', { name: 'Practical help' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { readRows } from '@tests/support/createTestContext';
 import { createPlan, createTask } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
 import { openSetting, readTemplateTasks } from '@tests/support/planActions';
-import { press, pressDialogButton } from '@tests/support/userActions';
+import { pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const ownTask = createTask();
 const templateTask = createTask({ templateKey: 'make-first-call', done: true, notes: 'Nurse Kim' });
@@ -11,7 +11,7 @@ const templateTask = createTask({ templateKey: 'make-first-call', done: true, no
 test('shows the name and version of the app', async () => {
   await launchApp();
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByText('Rosemary 1.0.0')).toBeVisible();
 });
@@ -22,7 +22,7 @@ test.each([
 ])('a lastBackupAt of %s reads "%s"', async (lastBackupAt, expected) => {
   await launchApp({ plans: [createPlan({ lastBackupAt })] });
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByLabelText(`Back up this plan, ${expected}`)).toBeVisible();
 });
@@ -30,7 +30,7 @@ test.each([
 test('does not offer "A death has occurred" after a death', async () => {
   await launchApp();
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.queryByText('A death has occurred')).toBeNull();
 });

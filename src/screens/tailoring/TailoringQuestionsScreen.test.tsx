@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { TODAY } from '@tests/support/createTestPlatform';
 import { answerQuestion, completeFirstRun, saveAnswers } from '@tests/support/planActions';
-import { pickDate, press } from '@tests/support/userActions';
+import { pickDate, pressControl } from '@tests/support/userActions';
 
 async function openQuestions() {
   const context = await completeFirstRun(TODAY);
-  await press('Answer questions');
+  await pressControl('Answer questions');
   return context;
 }
 
 test('every question can be skipped', async () => {
   await openQuestions();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Saved. Your checklist did not need any changes.')).toBeVisible();
   expect(screen.queryByText('Answer questions')).toBeNull();
@@ -24,7 +24,7 @@ test('pressing an answer again clears it', async () => {
 
   await answerQuestion(/US military/, 'Yes');
   await answerQuestion(/US military/, 'Yes');
-  await press('Save');
+  await pressControl('Save');
 
   expect(readRows(context, 'tailoringAnswers')[0].answers).toEqual({});
 });
@@ -41,7 +41,7 @@ test('rejects a service date before the death', async () => {
   await openQuestions();
 
   await pickDate('Service date', '2027-01-06');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/cannot be before the date of death/);
 });

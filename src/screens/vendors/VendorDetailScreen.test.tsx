@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { readRows } from '@tests/support/createTestContext';
 import { createExpense, createQuote, createVendor } from '@tests/support/factories';
 import { launchApp } from '@tests/support/launchApp';
-import { fillField, openTab, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, openTab, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 const vendor = createVendor({ phone: '202-555-0143' });
 
 async function launchVendor(rows = {}) {
   const context = await launchApp({ vendors: [vendor], ...rows });
   await openTab('Vendors');
-  await press('Oak Hill Chapel, Funeral home');
+  await pressControl('Oak Hill Chapel, Funeral home');
   return context;
 }
 
@@ -26,7 +26,7 @@ test('offers to copy the number when the call cannot start', async () => {
   const context = await launchVendor();
   context.platform.linking.unsupportedSchemes.push('tel');
 
-  await press('Call Oak Hill Chapel');
+  await pressControl('Call Oak Hill Chapel');
   await pressDialogButton(context, 'Copy number');
 
   expect(context.platform.clipboard.text).toBe('202-555-0143');
@@ -34,21 +34,21 @@ test('offers to copy the number when the call cannot start', async () => {
 
 test('dials a pasted number after an edit', async () => {
   const { platform } = await launchVendor();
-  await press('Edit details');
+  await pressControl('Edit details');
   await fillField('Phone', '\u202D+1 (202) 555-0199\u202C');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Call Oak Hill Chapel');
+  await pressControl('Call Oak Hill Chapel');
 
   expect(platform.linking.openedUrls).toEqual(['tel:+12025550199']);
 });
 
 test('an edit without a name shows an error and saves nothing', async () => {
   const context = await launchVendor();
-  await press('Edit details');
+  await pressControl('Edit details');
   await fillField('Name', ' ');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a name for this vendor.')).toBeVisible();
   expect(readRows(context, 'vendors')).toEqual([vendor]);
@@ -60,8 +60,8 @@ test('deleting names the quotes that go and the expenses that stay', async () =>
     expenses: [createExpense({ vendorId: vendor.id })],
   });
 
-  await press('Vendor options');
-  await press('Delete vendor');
+  await pressControl('Vendor options');
+  await pressControl('Delete vendor');
   expect(context.platform.dialogs.getOpenDialog().message).toMatch(
     /1 price quote will be deleted\. 1 expense will stay/,
   );

@@ -3,7 +3,7 @@ import { readRows } from '@tests/support/createTestContext';
 import { createPlan, createTask } from '@tests/support/factories';
 import { failWrites } from '@tests/support/failWrites';
 import { launchApp, restartApp } from '@tests/support/launchApp';
-import { fillField, pickDate, press, pressDialogButton } from '@tests/support/userActions';
+import { fillField, pickDate, pressControl, pressDialogButton } from '@tests/support/userActions';
 
 import { TASK_LIBRARY } from '@/content/tasks';
 import { addDays } from '@/lib/dates/calendarDates';
@@ -11,7 +11,7 @@ import { EARLY_SERVICE_DATE_ERROR } from '@/lib/plans/planForm';
 
 async function openWishes(rows) {
   const context = await launchApp(rows);
-  await press('Wishes and key facts');
+  await pressControl('Wishes and key facts');
   return context;
 }
 
@@ -20,7 +20,7 @@ test('keeps typed text when the app closes while the field has focus', async () 
   fireEvent.changeText(screen.getByLabelText('Music'), 'Moon River');
 
   await restartApp(context);
-  await press('Wishes and key facts');
+  await pressControl('Wishes and key facts');
 
   expect(screen.getByLabelText('Music')).toHaveDisplayValue('Moon River');
 });
@@ -28,10 +28,10 @@ test('keeps typed text when the app closes while the field has focus', async () 
 test('saves a choice, and clears it at a second press', async () => {
   const context = await openWishes();
 
-  await press('Cremation', 'radio');
+  await pressControl('Cremation', 'radio');
   expect(readRows(context, 'wishes')).toMatchObject([{ value: 'cremation' }]);
 
-  await press('Cremation', 'radio');
+  await pressControl('Cremation', 'radio');
   expect(readRows(context, 'wishes')).toEqual([]);
 });
 
@@ -90,7 +90,7 @@ describe('after a failed write', () => {
   test.each(['Save', 'Back'])('writes the text when %s is pressed', async (buttonName) => {
     allowWrites();
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(readRows(context, 'wishes')).toMatchObject([{ value: 'Moon River' }]);
   });
@@ -104,7 +104,7 @@ describe('after a failed write', () => {
   });
 
   test('asks before leaving while writes still fail', async () => {
-    await press('Back');
+    await pressControl('Back');
     await pressDialogButton(context, 'Stay');
 
     expect(screen.getByLabelText('Music')).toHaveDisplayValue('Moon River');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { apportion } from './apportion';
+import { apportionTotal } from './apportionTotal';
 
 test.each([
   [100, [300, 700], [30, 70]],
@@ -9,7 +9,7 @@ test.each([
   [0, [0, 0], [0, 0]],
   [9_999_999_999, [5_000_000_001, 4_999_999_999], [5_000_000_000, 4_999_999_999]],
 ])('splits %i by %j into %j', (total, weights, expected) => {
-  expect(apportion(total, weights)).toEqual(expected);
+  expect(apportionTotal(total, weights)).toEqual(expected);
 });
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   [100, [2, -1]],
   [-1, [1]],
 ])('throws for the total %i and the weights %j', (total, weights) => {
-  expect(() => apportion(total, weights)).toThrow(RangeError);
+  expect(() => apportionTotal(total, weights)).toThrow(RangeError);
 });
 
 const amount = fc.integer({ min: 1, max: 10_000_000_000 });
@@ -30,14 +30,14 @@ function sumValues(values) {
 
 test('returns shares that add up to the total', () => {
   const property = fc.property(amount, amounts, (total, weights) => {
-    expect(sumValues(apportion(total, weights))).toBe(total);
+    expect(sumValues(apportionTotal(total, weights))).toBe(total);
   });
   fc.assert(property, { seed: 1 });
 });
 
 test('keeps each share within one unit of its exact proportion', () => {
   const property = fc.property(amount, amounts, (total, weights) => {
-    const errors = apportion(total, weights).map((share, index) =>
+    const errors = apportionTotal(total, weights).map((share, index) =>
       Math.abs(share - (total * weights[index]) / sumValues(weights)),
     );
     expect(Math.max(...errors)).toBeLessThan(1);

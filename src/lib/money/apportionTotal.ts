@@ -4,7 +4,7 @@ import { roundByLargestRemainder } from './roundByLargestRemainder';
  * Splits `total` in proportion to `weights` by the largest remainder method, so the shares add up
  * to `total`. All values are non-negative integers. A tie goes to the lower index.
  */
-export function apportion(total: number, weights: readonly number[]): number[] {
+export function apportionTotal(total: number, weights: readonly number[]): number[] {
   if (total < 0 || weights.some((weight) => weight < 0)) {
     throw new RangeError(`total and weights must not be negative, received ${total}, [${weights}]`);
   }
