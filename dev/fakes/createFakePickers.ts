@@ -2,7 +2,7 @@ import type { PickedFile, Pickers, PickResult } from '@/platform/media';
 
 import type { InMemoryFileStore } from './createInMemoryFileStore';
 
-export type FileToPick = Omit<PickedFile, 'uri'> & { bytes: Uint8Array };
+type FileToPick = Omit<PickedFile, 'uri'> & { bytes: Uint8Array };
 
 export type FakePickers = Pickers & {
   /** Sets what the next picker returns. With nothing queued, the user cancels. */

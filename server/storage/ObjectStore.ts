@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-export type ObjectSummary = { name: string; sizeBytes: number; modifiedAt: Date };
+type ObjectSummary = { name: string; sizeBytes: number; modifiedAt: Date };
 
 /** Holds opaque, immutable objects. A method resolves null when `name` does not exist. */
 export type ObjectStore = {

@@ -7,7 +7,7 @@ export type NetworkMonitor = {
 
 export type HttpResponse = { status: number; body: string };
 
-export type UploadRequest = {
+type UploadRequest = {
   url: string;
   fileUri: string;
   mimeType: string;

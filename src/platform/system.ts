@@ -38,7 +38,7 @@ export type Printing = {
   renderPdf(html: string): Promise<string>;
 };
 
-export type DialogButton<Value extends string> = {
+type DialogButton<Value extends string> = {
   value: Value;
   label: string;
   style?: 'cancel' | 'destructive';

@@ -7,7 +7,7 @@ import { sumAmounts } from './sumAmounts';
 export type ChartSlice = CategoryTotal & { startFraction: number; endFraction: number };
 
 /** The whole percentages of a legend add up to 100. A very small category can have 0. */
-export type LegendEntry = CategoryTotal & { percent: number };
+type LegendEntry = CategoryTotal & { percent: number };
 
 export type ChartData = { slices: ChartSlice[]; legend: LegendEntry[] };
 

@@ -23,9 +23,3 @@ export type Person = {
 
 /** A card that the Dashboard may show. */
 export type PromptKey = 'tailoring' | 'funeral_held' | 'backup';
-
-export type DismissedPrompt = {
-  planId: string;
-  promptKey: PromptKey;
-  dismissedAt: Instant;
-};

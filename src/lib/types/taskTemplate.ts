@@ -5,7 +5,7 @@ import type { Phase } from './task';
 export type TaskCondition = { [Key in QuestionKey]?: readonly AnswerValue<Key>[] };
 
 /** The due date is `dayOffset` days after the plan's `anchor` date. */
-export type DueRule = { anchor: 'dateOfDeath' | 'serviceDate'; dayOffset: number };
+type DueRule = { anchor: 'dateOfDeath' | 'serviceDate'; dayOffset: number };
 
 /** The name of a tab or stack route that opens with no parameters. */
 export type AppSection =
