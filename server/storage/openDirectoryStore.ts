@@ -19,7 +19,7 @@ const TEMPORARY_SUFFIX = '.tmp';
 
 // Larger buffers need fewer system calls, but each slow connection holds several of them.
 const READ_SIZE_BYTES = 512 * 1024;
-const WRITE_BUFFER_BYTES = 512 * 1024;
+const WRITE_BUFFER_BYTES = 2 * 1024 * 1024;
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException).code ?? '');
