@@ -13,18 +13,21 @@ export function showBrowserDialog<Value extends string>(
   { title, message, buttons }: DialogRequest<Value>,
   ...content: HTMLElement[]
 ): Promise<Value | null> {
-  const dialog = createElement('dialog', 'm-auto w-72 rounded-2xl bg-surface p-4 text-text');
+  const dialog = createElement('dialog', 'm-auto w-72 rounded-2xl bg-surface p-4');
+  // Tailwind generates only the classes that .tsx files use, and no text color is among them.
+  dialog.style.color = 'var(--text)';
+  dialog.style.whiteSpace = 'pre-line';
   dialog.role = 'alertdialog';
   dialog.ariaLabel = title;
   dialog.append(
-    createElement('h2', 'font-bold', title),
-    createElement('p', 'whitespace-pre-line py-2 text-sm', message),
+    createElement('strong', '', title),
+    createElement('p', 'py-2', message),
     ...content,
   );
 
   for (const { value, label, style } of buttons) {
-    const colorClass = style === 'destructive' ? 'text-danger' : 'text-primary';
-    const button = createElement('button', `min-h-12 w-full font-bold ${colorClass}`, label);
+    const button = createElement('button', 'min-h-12 w-full', label);
+    button.style.color = style === 'destructive' ? 'var(--danger)' : 'var(--primary)';
     button.onclick = () => dialog.close(value);
     dialog.append(button);
   }
