@@ -37,7 +37,11 @@ export function useTaskWrites(): TaskWrites {
       runWrite((context) => taskEdits.moveTask(context, taskId, offset));
     },
     deleteTask(task) {
-      runWrite((context) => taskEdits.deleteTask(context, task));
+      runWrite((context) => {
+        // A second choice in Wishes can add a removed task again, under a new id.
+        taskEdits.restoreRemovedTask(context, task);
+        taskEdits.deleteTask(context, task);
+      });
       showToast(`Deleted “${task.title}”`, () =>
         runWrite((context) => taskEdits.restoreTask(context, task)),
       );

@@ -191,3 +191,19 @@ test('a task that a choice in Wishes removed under its form can still be saved',
 
   expect(getTask(context.database, task.id).notes).toBe('Agreed with Sam');
 });
+
+test('a task that Wishes removed and added again under its form can still be deleted', async () => {
+  const context = await openForm('A', [
+    createTask({ title: 'A', templateKey: 'decide-disposition' }),
+  ]);
+  await pressControl('Open wishes');
+  await pressControl(/^Cremation/, 'radio');
+  await pressControl(/^No preference/, 'radio');
+  await pressControl('Back');
+
+  await pressControl('Delete task');
+  await pressDialogButton(context, 'Delete');
+
+  const templateKeys = readRows(context, 'tasks').map((task) => task.templateKey);
+  expect(templateKeys).not.toContain('decide-disposition');
+});
