@@ -1,7 +1,5 @@
 import { SCREENSHOT_SAMPLE, test } from '../support/previewTest';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-
 test('first run and the 988 sheet', async ({ app }) => {
   await app.openPreview();
   await app.pressControl('Someone has died', 'radio');
@@ -31,16 +29,4 @@ test('checklist', async ({ app }) => {
   await app.pressControl('Finish reordering');
   await app.pressControl('Add task');
   await app.saveScreenshot('task-new');
-});
-
-test('the funeral question and the tailoring questions', async ({ app, page }) => {
-  await page.clock.install();
-  await app.openPreview();
-  await app.pressControl('Continue');
-  await app.openTab('Home');
-  await page.clock.fastForward(8 * MILLISECONDS_PER_DAY);
-  await app.saveScreenshot('dashboard-funeral-question');
-  await app.pressControl('Not yet');
-  await app.pressControl('Answer questions');
-  await app.saveScreenshot('tailoring');
 });

@@ -16,14 +16,17 @@ import { RowGroup } from '@/components/form/RowGroup';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AppText } from '@/components/text/AppText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export function DashboardScreen(): ReactNode {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const plan = useAtomValue(planAtom);
   const nextStep = useAtomValue(nextStepAtom);
   const hasTasks = useAtomValue(overallProgressAtom).totalCount > 0;
-  // Until this question is answered, the next step may be long past.
-  const isPromptFirst = useAtomValue(dashboardPromptAtom) === 'funeral_held';
+  // Until this question is answered, the next step may be long past. In a compact layout the
+  // question would push the next step out of view.
+  const isPromptFirst = useAtomValue(dashboardPromptAtom) === 'funeral_held' && !isCompact;
 
   return (
     <ScrollScreen
