@@ -14,7 +14,7 @@ export type ObjectStore = {
   listObjects(): AsyncIterable<ObjectSummary>;
   /**
    * Removes unfinished writes that began before `cutoff`. Only a store that several servers share
-   * needs it: at start-up, it cannot tell a leftover from another server's upload.
+   * needs it: at start-up, it cannot tell an abandoned write from another server's upload.
    */
   removeIncompleteWrites?(cutoff: Date): Promise<void>;
 };

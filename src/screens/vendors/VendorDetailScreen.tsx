@@ -67,7 +67,7 @@ export function VendorDetailScreen({ navigation, route }: ScreenProps<'VendorDet
       listHeader={
         <View className="gap-4">
           <VendorProfile vendor={vendor} onEdit={handleEdit} />
-          {(vendor.type === 'funeral_home' || quotes.length > 0) && (
+          {(vendor.type === 'funeral_home' || vendor.type === 'other' || quotes.length > 0) && (
             <VendorQuoteList vendorId={vendorId} quotes={quotes} />
           )}
           <View className="-mr-3 flex-row flex-wrap items-center justify-between">
