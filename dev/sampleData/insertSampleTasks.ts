@@ -15,7 +15,11 @@ export function insertSampleTasks(context: SampleContext): void {
     done,
     done,
     { dueDate: addDays(today, -1), isDueSetByUser: true, assigneeId },
-    { dueDate: null, dueAt: toLocalDate(today, '23:30').toISOString(), isDueSetByUser: true },
+    {
+      dueDate: null,
+      dueAt: toLocalDate(addDays(today, 1), '18:00').toISOString(),
+      isDueSetByUser: true,
+    },
     done,
     { assigneeId },
   ];
