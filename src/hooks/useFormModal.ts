@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAction } from './useAction';
 import { useDialogs } from './useDialogs';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
@@ -29,28 +29,20 @@ export function useFormModal<Values extends FieldValues, Output>(
 ): FormModal {
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
-  const isClosingRef = useRef(false);
-
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const canLeave = isClosingRef.current || (await askConfirmation(DISCARD_CONFIRMATION));
-    if (canLeave) navigation.dispatch(data.action);
-  });
-
-  function leaveForm(navigate: () => void): void {
-    isClosingRef.current = true;
-    navigate();
-  }
+  const { isLeaving, leaveScreen } = useLeaveGuard(form.formState.isDirty, () =>
+    askConfirmation(DISCARD_CONFIRMATION),
+  );
 
   const saveAndNavigate = useAction('This could not be saved', async (navigate: () => void) => {
-    if (isClosingRef.current) return;
+    if (isLeaving()) return;
     await form.handleSubmit(async (values) => {
-      if ((await saveValues(values)) !== false) leaveForm(navigate);
+      if ((await saveValues(values)) !== false) leaveScreen(navigate);
     })();
   });
 
   return {
     handleSave: () => saveAndNavigate(navigation.goBack),
     saveAndNavigate,
-    closeForm: () => leaveForm(navigation.goBack),
+    closeForm: () => leaveScreen(navigation.goBack),
   };
 }

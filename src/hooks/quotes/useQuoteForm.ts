@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getCatalogItems } from '@/content/quoteItems';
 import { useAction } from '@/hooks/useAction';
 import { useDialogs } from '@/hooks/useDialogs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMoneyFormat } from '@/hooks/useMoneyFormat';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useWrite } from '@/hooks/useWrite';
@@ -65,13 +66,19 @@ export function useQuoteForm(
   const [quoteId] = useState(() => initialQuote?.id ?? generateId());
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const savedDetailsRef = useRef(getQuoteDetails(defaultValues, moneyOptions));
-  const isClosingRef = useRef(false);
 
   const hasInvalidPrice = Object.keys(form.formState.errors).length > 0;
 
+  const { isLeaving, leaveScreen } = useLeaveGuard(hasInvalidPrice || hasSaveFailed, () => {
+    const message = hasSaveFailed
+      ? 'Your latest changes could not be saved.'
+      : 'A price could not be read. If you close now, it counts as not asked.';
+    return askConfirmation({ ...LEAVE_CONFIRMATION, message });
+  });
+
   function saveChanges(): void {
     const details = getQuoteDetails(form.getValues(), moneyOptions);
-    if (isClosingRef.current || isDeepEqual(details, savedDetailsRef.current)) return;
+    if (isLeaving() || isDeepEqual(details, savedDetailsRef.current)) return;
     runWrite((context) => {
       if (!initialQuote && isQuoteBlank(details)) deleteQuote(context, quoteId);
       else saveQuote(context, { id: quoteId, vendorId, kind }, details);
@@ -80,9 +87,7 @@ export function useQuoteForm(
   }
 
   function closeForm(): void {
-    if (isClosingRef.current) return;
-    isClosingRef.current = true;
-    navigation.goBack();
+    if (!isLeaving()) leaveScreen(navigation.goBack);
   }
 
   const handleChange = useEffectEvent(() => {
@@ -100,15 +105,6 @@ export function useQuoteForm(
     () => form.subscribe({ formState: { values: true }, callback: () => handleChange() }),
     [form],
   );
-
-  usePreventRemove(hasInvalidPrice || hasSaveFailed, async ({ data }) => {
-    const message = hasSaveFailed
-      ? 'Your latest changes could not be saved.'
-      : 'A price could not be read. If you close now, it counts as not asked.';
-    const canLeave =
-      isClosingRef.current || (await askConfirmation({ ...LEAVE_CONFIRMATION, message }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
 
   const handleSave = useAction(SAVE_ERROR_TITLE, () => {
     saveChanges();

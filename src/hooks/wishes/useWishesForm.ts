@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useCallback, useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { planAtom } from '@/atoms/plan';
 import { wishValuesAtom } from '@/atoms/wishes';
 import { WISH_GROUPS } from '@/content/wishFields';
 import { useDialogs } from '@/hooks/useDialogs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToast } from '@/hooks/useToast';
 import { useWrite } from '@/hooks/useWrite';
 import { describeChecklistChanges } from '@/lib/tailoring/checklistChanges';
@@ -39,7 +39,6 @@ type WishesForm = {
 
 /** Returns the wishes form of the active plan, which saves at every change. */
 export function useWishesForm(): WishesForm {
-  const navigation = useNavigation();
   const store = useStore();
   const runWrite = useWrite();
   const showToast = useToast();
@@ -74,10 +73,10 @@ export function useWishesForm(): WishesForm {
     if (hasUnsavedChanges) void showMessage('This could not be saved', FAILURE_MESSAGE);
   }, [hasUnsavedChanges, showMessage]);
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const canLeave = saveChanges() || (await askConfirmation(LEAVE_CONFIRMATION));
-    if (canLeave) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(
+    hasUnsavedChanges,
+    async () => saveChanges() || askConfirmation(LEAVE_CONFIRMATION),
+  );
 
   return { control, hasUnsavedChanges, saveChanges };
 }
