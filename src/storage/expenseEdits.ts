@@ -1,8 +1,8 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
+import { assertPaymentsFit } from '@/lib/expenses/assertPaymentsFit';
 import type { ExpenseDetails, PaymentDetails } from '@/lib/expenses/expenseForm';
 import type { LedgerEntry } from '@/lib/expenses/ledger';
-import { sumAmounts } from '@/lib/money/sumAmounts';
 import type { Expense } from '@/lib/types/expense';
 
 import { deleteExpenseRow, insertExpense, updateExpense } from './expenses';
@@ -44,12 +44,7 @@ function replacePayments(
 export function saveExpenseRows(context: WriteContext, edit: ExpenseEdit): string {
   const { database, planId, now, generateId } = context;
   const { expenseId, columns } = edit;
-  const paidMinorUnits = sumAmounts(edit.payments);
-  if (paidMinorUnits > columns.amountMinorUnits) {
-    throw new RangeError(
-      `payments add up to ${paidMinorUnits}, above amountMinorUnits ${columns.amountMinorUnits}`,
-    );
-  }
+  assertPaymentsFit(edit.payments, columns.amountMinorUnits);
 
   const id = expenseId ?? generateId();
   if (expenseId === null) {

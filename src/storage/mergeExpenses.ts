@@ -1,4 +1,4 @@
-import { sumAmounts } from '@/lib/money/sumAmounts';
+import { assertPaymentsFit } from '@/lib/expenses/assertPaymentsFit';
 
 import { deleteExpenseRow, updateExpense } from './expenses';
 import { updatePayment } from './payments';
@@ -17,11 +17,7 @@ export function mergeExpenses(context: WriteContext, sourceIds: string[], target
 
   const parts = [target, ...entries.filter(({ id }) => sourceIds.includes(id))];
   const payments = parts.flatMap((part) => part.payments);
-  if (sumAmounts(payments) > target.amountMinorUnits) {
-    throw new RangeError(
-      `payments add up to ${sumAmounts(payments)}, above amountMinorUnits ${target.amountMinorUnits}`,
-    );
-  }
+  assertPaymentsFit(payments, target.amountMinorUnits);
 
   for (const { id } of payments) updatePayment(database, id, { expenseId: targetId });
   for (const id of sourceIds) deleteExpenseRow(database, id);

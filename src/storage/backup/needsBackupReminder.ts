@@ -5,9 +5,9 @@ import type { Instant } from '@/lib/types/common';
 import type { Database } from '@/platform/PlatformAdapters';
 
 import { countPlanRows, type PlanTable } from '../countPlanRows';
+import { getPromptDismissals } from '../dismissedPrompts';
 import { getPlan } from '../plans';
 import {
-  dismissedPrompts,
   documents,
   expenses,
   payments,
@@ -34,12 +34,7 @@ const isOpenOrEditedSinceDone = or(eq(tasks.done, false), gt(tasks.updatedAt, ta
 
 /** Returns the later of the last backup and the last dismissal. `''` sorts before any instant. */
 function getCutoff(database: Database, planId: string): Instant {
-  const [dismissal] = database
-    .select()
-    .from(dismissedPrompts)
-    .where(and(eq(dismissedPrompts.planId, planId), eq(dismissedPrompts.promptKey, 'backup')))
-    .all();
-  const dismissedAt = dismissal?.dismissedAt ?? '';
+  const dismissedAt = getPromptDismissals(database, planId).backup ?? '';
   const lastBackupAt = getPlan(database, planId).lastBackupAt ?? '';
   return dismissedAt > lastBackupAt ? dismissedAt : lastBackupAt;
 }
